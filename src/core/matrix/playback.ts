@@ -1,0 +1,24 @@
+import type { EncodedClip } from "../../models/Matrix";
+
+/** Returns the index of the frame that is due at `timeMs`. */
+export function getFrameIndex(clip: EncodedClip, timeMs: number): number {
+  "worklet";
+  const { durationsMs } = clip;
+  let elapsedMs = Math.max(timeMs - clip.startsAtMs, 0);
+  if (clip.shouldLoop) elapsedMs %= durationsMs.reduce((total, duration) => total + duration, 0);
+
+  for (let index = 0; index < durationsMs.length; index++) {
+    elapsedMs -= durationsMs[index];
+    if (elapsedMs < 0) return index;
+  }
+  return durationsMs.length - 1;
+}
+
+/**
+ * Returns the index of the first frame with the most lit pixels, for use as a thumbnail or still.
+ * Each frame is a digit string in which "0" is off.
+ */
+export function findPosterFrameIndex(frames: readonly string[]): number {
+  const litCounts = frames.map((digits) => digits.replace(/0+/g, "").length);
+  return litCounts.indexOf(Math.max(...litCounts));
+}

@@ -1,0 +1,2 @@
+export type Unsubscribe = () => void;
+export type Listener<Value> = (value: Value) => void;
