@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple, useTheme } from "react-native-paper";
+
+import { radius, spacing } from "../theme/spacing";
+import { SecondaryText } from "./SecondaryText";
+
+export interface OptionTileProps {
+  label: string;
+  caption?: string;
+  width: number;
+  isSelected: boolean;
+  /** "checkbox" when several options can be selected together. */
+  role?: "radio" | "checkbox";
+  /** The option's picture. */
+  children: ReactNode;
+  onPress: () => void;
+}
+
+export function OptionTile({
+  label,
+  caption,
+  width,
+  isSelected,
+  role = "radio",
+  children,
+  onPress,
+}: OptionTileProps) {
+  const { colors } = useTheme();
+  return (
+    <TouchableRipple
+      borderless
+      role={role}
+      aria-label={caption ? `${label}, ${caption}` : label}
+      aria-checked={isSelected}
+      style={[styles.tile, { width, backgroundColor: colors.surface }]}
+      onPress={() => onPress()}
+    >
+      <View style={[styles.content, { borderColor: isSelected ? colors.primary : colors.surface }]}>
+        {children}
+        <Text
+          variant="labelLarge"
+          numberOfLines={2}
+          style={[styles.label, isSelected && { color: colors.primary }]}
+        >
+          {label}
+        </Text>
+        {caption !== undefined && (
+          <SecondaryText variant="bodySmall" style={styles.label}>
+            {caption}
+          </SecondaryText>
+        )}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.option },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.option,
+    borderWidth: 2,
+  },
+  label: { maxWidth: "100%", textAlign: "center" },
+});

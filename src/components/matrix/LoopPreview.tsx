@@ -1,0 +1,45 @@
+import { useMemo } from "react";
+import { useDerivedValue } from "react-native-reanimated";
+
+import { createLoopClip } from "../../core/matrix/clip";
+import { encodeClip } from "../../core/matrix/encodeClip";
+import { getMatrixSize } from "../../core/matrix/mask";
+import type { EncodedClip, MatrixFrame } from "../../models/Matrix";
+import { LIT_LEVELS } from "./levelPaths";
+import type { DiscProps } from "./MatrixDisc";
+import { MatrixStill } from "./MatrixStill";
+import { MatrixView } from "./MatrixView";
+
+interface LoopPreviewProps extends DiscProps {
+  /** Memoise this array: a new one is encoded and copied to the UI thread. */
+  frames: readonly MatrixFrame[];
+}
+
+function AnimatedLoop({ frames, ...discProps }: LoopPreviewProps) {
+  const encodedClip = useMemo(() => encodeClip(createLoopClip(frames, Date.now())), [frames]);
+  const levels = useMemo(
+    () =>
+      LIT_LEVELS.filter((level) =>
+        encodedClip.frames.some((digits) => digits.includes(level.toString(16))),
+      ),
+    [encodedClip],
+  );
+  const clip = useDerivedValue<EncodedClip | null>(() => encodedClip);
+  return (
+    <MatrixView
+      clip={clip}
+      levels={levels}
+      size={getMatrixSize(frames[0].levels.length)}
+      {...discProps}
+    />
+  );
+}
+
+/** Loops fixed frames, from the first. */
+export function LoopPreview({ frames, ...discProps }: LoopPreviewProps) {
+  return frames.length === 1 ? (
+    <MatrixStill levels={frames[0].levels} {...discProps} />
+  ) : (
+    <AnimatedLoop frames={frames} {...discProps} />
+  );
+}

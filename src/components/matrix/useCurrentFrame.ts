@@ -1,0 +1,50 @@
+import { useCallback, useEffect } from "react";
+import {
+  type DerivedValue,
+  useDerivedValue,
+  useFrameCallback,
+  useReducedMotion,
+  useSharedValue,
+} from "react-native-reanimated";
+
+import { findPosterFrameIndex, getFrameIndex } from "../../core/matrix/playback";
+import { useIsScreenActive } from "../../hooks/useIsScreenActive";
+import type { EncodedClip } from "../../models/Matrix";
+
+/**
+ * Plays `clip` on the UI thread and returns the digits of the frame that is due, sampled at most
+ * once per `minIntervalMs`. Under reduced motion it returns one representative frame per clip.
+ */
+export function useCurrentFrame(
+  clip: DerivedValue<EncodedClip | null>,
+  minIntervalMs: number,
+): DerivedValue<string> {
+  const isMotionReduced = useReducedMotion();
+  const isPlaying = useIsScreenActive() && !isMotionReduced;
+  const playingFrame = useSharedValue("");
+  const lastSlot = useSharedValue(0);
+
+  const advanceFrame = useCallback(() => {
+    "worklet";
+    const timeMs = Date.now();
+    const slot = Math.floor(timeMs / minIntervalMs);
+    const currentClip = clip.get();
+    if (!currentClip || slot === lastSlot.get()) return;
+
+    lastSlot.set(slot);
+    playingFrame.set(currentClip.frames[getFrameIndex(currentClip, timeMs)]);
+  }, [clip, lastSlot, minIntervalMs, playingFrame]);
+
+  const frameCallback = useFrameCallback(advanceFrame, false);
+  useEffect(() => frameCallback.setActive(isPlaying), [frameCallback, isPlaying]);
+
+  const stillFrame = useDerivedValue(() => {
+    const currentClip = isMotionReduced ? clip.get() : null;
+    if (!currentClip) return "";
+
+    const { frames, shouldLoop } = currentClip;
+    return frames[shouldLoop ? findPosterFrameIndex(frames) : frames.length - 1];
+  });
+
+  return isMotionReduced ? stillFrame : playingFrame;
+}
