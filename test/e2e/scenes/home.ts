@@ -1,0 +1,30 @@
+import { createDeviceScenes, type Scene } from "../helpers/scenes";
+
+export const scenes: Scene[] = [
+  ...createDeviceScenes({
+    name: "home-fresh",
+    openScene: (preview) => preview.getText("Pixel art").waitFor(),
+  }),
+  ...createDeviceScenes({
+    name: "home-filled",
+    hasSampleData: true,
+    openScene: (preview) => preview.getText("4 active").waitFor(),
+  }),
+  {
+    name: "home-all-off",
+    async openScene(preview) {
+      for (const toySwitch of await preview.app.getByRole("switch").all()) {
+        await toySwitch.uncheck();
+      }
+      await preview.getText("Every toy is off").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "home-picker-directions",
+    async openScene(preview) {
+      await preview.setPanelSwitch("Has a toy picker", false);
+      await preview.pressButton("Open toy picker");
+      await preview.waitForHeading("Find the toy picker");
+    },
+  },
+];
