@@ -1,0 +1,5 @@
+import { ScrollScreen } from "../../../components/ScrollScreen";
+
+export function SandScreen() {
+  return <ScrollScreen title="">{null}</ScrollScreen>;
+}
