@@ -1,4 +1,4 @@
-import { clamp } from "../../../../core/math";
+import { clamp, interpolateLinear } from "../../../../core/math";
 import { type Raster, setPixel } from "../../../../core/matrix/raster";
 import { drawSparkles } from "../../../../core/matrix/sparkles";
 import { drawSprite, getCenteredOffset } from "../../../../core/matrix/sprite";
