@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAddDrawing } from "../../hooks/useAddDrawing";
+import { useCanvasMembership } from "../../hooks/useCanvasMembership";
+import { appendNameSuffix } from "../../logic/drawingRecords";
+import { DeleteDrawingDialog } from "./DeleteDrawingDialog";
+import { DrawingMenu, type MenuItem } from "./DrawingMenu";
+import { RenameDrawingDialog } from "./RenameDrawingDialog";
+import type { DrawingActionProps } from "./types";
+
+/** A drawing's menu, and the dialog or sheet that one of its items leads to. */
+export function DrawingActions(props: DrawingActionProps) {
+  const { drawing, onClose } = props;
+  const { t } = useTranslation();
+  const addDrawing = useAddDrawing();
+  const { isOnCanvas, addToCanvas, removeFromCanvas } = useCanvasMembership(drawing.id);
+  const [step, setStep] = useState<"menu" | "rename" | "delete">("menu");
+
+  if (step === "rename") return <RenameDrawingDialog {...props} />;
+  if (step === "delete") return <DeleteDrawingDialog {...props} />;
+
+  function duplicateDrawing() {
+    onClose();
+    addDrawing({ ...drawing, name: appendNameSuffix(drawing.name, t("studio.copySuffix")) });
+  }
+
+  function toggleCanvasMembership() {
+    onClose();
+    if (isOnCanvas) removeFromCanvas();
+    else addToCanvas();
+  }
+
+  const items: MenuItem[] = [
+    { icon: "rename-outline", label: t("studio.menu.rename"), onPress: () => setStep("rename") },
+    { icon: "content-copy", label: t("studio.menu.duplicate"), onPress: duplicateDrawing },
+    {
+      icon: isOnCanvas ? "image-off-outline" : "image-outline",
+      label: t(isOnCanvas ? "studio.canvas.remove" : "studio.canvas.add"),
+      onPress: toggleCanvasMembership,
+    },
+    {
+      icon: "trash-can-outline",
+      label: t("common.delete"),
+      isDestructive: true,
+      onPress: () => setStep("delete"),
+    },
+  ];
+  return (
+    <DrawingMenu
+      title={t("studio.menu.title")}
+      drawing={drawing}
+      items={items}
+      onDismiss={onClose}
+    />
+  );
+}
