@@ -1,7 +1,6 @@
 import {
   detectedProfileAtom,
   hasAccelerometerAtom,
-  isAppVisibleAtom,
   uses24HourClockAtom,
 } from "../atoms/deviceAtoms";
 import { refreshPermissionsAtom } from "../atoms/permissionAtoms";
@@ -22,7 +21,6 @@ export function initializeDeviceState(store: Store, services: DeviceServices): v
   storeProfile(store, createDeviceProfile(services.matrix.getPhoneModel(), true));
   services.matrix.subscribeToProfile((profile) => storeProfile(store, profile));
   store.set(hasAccelerometerAtom, services.sensors.hasAccelerometer());
-  store.set(isAppVisibleAtom, services.appVisibility.isAppVisible());
   refreshClockFormat(store, services);
 }
 
