@@ -64,3 +64,17 @@ export function killProcess(phone: FakePhone): void {
   phone.matrix.clearMatrix();
   phone.appVisibility.setVisible(false);
 }
+
+/** The names of the timers, feeds and locks that the app holds. */
+export function listActiveResources(phone: FakePhone): string[] {
+  const resources = {
+    timer: phone.scheduler.timerCount > 0,
+    power: phone.power.listenerCount > 0,
+    sensors: phone.sensors.listenerCount > 0,
+    audio: phone.audio.listenerCount > 0,
+    unlock: phone.lockScreen.listenerCount > 0,
+    wakeLock: phone.eventQueue.hasWakeLock,
+    matrix: phone.matrix.output !== null,
+  };
+  return Object.entries(resources).flatMap(([name, isActive]) => (isActive ? [name] : []));
+}

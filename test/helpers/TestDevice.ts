@@ -1,4 +1,9 @@
-import { createFakePhone, type FakePhone, killProcess } from "../../dev/fakes/createFakePhone";
+import {
+  createFakePhone,
+  type FakePhone,
+  killProcess,
+  listActiveResources,
+} from "../../dev/fakes/createFakePhone";
 import type { MatrixOutput } from "../../dev/fakes/FakeMatrix";
 import { ScriptedSystemScreens } from "../../dev/fakes/SystemScreens";
 import { startEngine } from "../../src/app/startEngine";
@@ -83,19 +88,8 @@ export class TestDevice {
     );
   }
 
-  /** The names of the timers, feeds and locks that the app holds. */
   getActiveResources() {
-    const { scheduler, power, sensors, audio, lockScreen, eventQueue, matrix } = this.phone;
-    const resources = {
-      timer: scheduler.timerCount > 0,
-      power: power.listenerCount > 0,
-      sensors: sensors.listenerCount > 0,
-      audio: audio.listenerCount > 0,
-      unlock: lockScreen.listenerCount > 0,
-      wakeLock: eventQueue.hasWakeLock,
-      matrix: matrix.output !== null,
-    };
-    return Object.keys(resources).filter((name) => resources[name]);
+    return listActiveResources(this.phone);
   }
 }
 
