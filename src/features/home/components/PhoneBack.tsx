@@ -12,6 +12,7 @@ import type { Toy } from "../../../engine/types";
 import { useNativeComponents } from "../../../hooks/useNativeComponents";
 import { radius, spacing } from "../../../theme/spacing";
 import { useEnabledToys } from "../hooks/useEnabledToys";
+import { DemoTag } from "./DemoTag";
 
 const MATRIX_WIDTH_RATIO = 0.47;
 const MAX_MATRIX_DIAMETER = 220;
@@ -92,6 +93,7 @@ export function PhoneBack() {
             accessibilityLabel={t("home.allOffPreview")}
           />
         )}
+        {toy && <DemoTag toy={toy} />}
       </View>
     </Gradient>
   );
