@@ -1,9 +1,12 @@
 import { atom } from "jotai/vanilla";
 
-import { DEFAULT_CONTACT_ANIMATION_ID, DEFAULT_DEVICE_ANIMATION_ID } from "../models/Alert";
-import { DEFAULT_BADGE_ICON_ID } from "../models/Badge";
 import { isDrawingId } from "../models/Drawing";
-import { patchToySettings, type ToyConfigs } from "../models/ToyConfig";
+import {
+  clearBadgeReferences,
+  clearContactAlertReferences,
+  clearDeviceAlertReferences,
+  clearToyReferences,
+} from "../models/drawingReferences";
 import {
   contactAlertsAtom,
   customBadgesAtom,
@@ -42,28 +45,14 @@ export const drawingReferencesAtom = atom((get) => {
   return references;
 });
 
-function clearToyReferences(configs: ToyConfigs, drawingId: string): ToyConfigs {
-  const drawingIds = configs.canvas.settings.drawingIds.filter((id) => id !== drawingId);
-  const nextConfigs = patchToySettings(configs, "canvas", { drawingIds });
-  return configs.charge.settings.plugInAnimationId === drawingId
-    ? patchToySettings(nextConfigs, "charge", { plugInAnimationId: null })
-    : nextConfigs;
-}
-
 /** Resets every use of the drawing to its default. Resolves to true when all of them are saved. */
 export const clearDrawingReferencesAtom = atom(null, async (_get, set, drawingId: string) => {
-  const resetField = <Item>(items: Item[], field: keyof Item, defaultId: string) =>
-    items.map((item) => (item[field] === drawingId ? { ...item, [field]: defaultId } : item));
-
+  const shouldClear = (id: string) => id === drawingId;
   const results = await Promise.all([
-    set(toyConfigsAtom, (configs) => clearToyReferences(configs, drawingId)),
-    set(customBadgesAtom, (badges) => resetField(badges, "iconId", DEFAULT_BADGE_ICON_ID)),
-    set(contactAlertsAtom, (alerts) =>
-      resetField(alerts, "animationId", DEFAULT_CONTACT_ANIMATION_ID),
-    ),
-    set(deviceAlertsAtom, (alerts) =>
-      resetField(alerts, "animationId", DEFAULT_DEVICE_ANIMATION_ID),
-    ),
+    set(toyConfigsAtom, (configs) => clearToyReferences(configs, shouldClear)),
+    set(customBadgesAtom, (badges) => clearBadgeReferences(badges, shouldClear)),
+    set(contactAlertsAtom, (alerts) => clearContactAlertReferences(alerts, shouldClear)),
+    set(deviceAlertsAtom, (alerts) => clearDeviceAlertReferences(alerts, shouldClear)),
   ]);
   return results.every(Boolean);
 });

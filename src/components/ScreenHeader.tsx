@@ -27,7 +27,13 @@ export function ScreenHeader({ title, actions, hasBackButton = true }: ScreenHea
           onPress={() => navigation.goBack()}
         />
       )}
-      <Text role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+      <Text
+        role="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Text>
       {actions}

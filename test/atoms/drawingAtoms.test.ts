@@ -93,6 +93,15 @@ it("refuses to overwrite a drawing with one that could not be loaded again", asy
   expect(await listStoredNames(device)).toEqual(["Sun"]);
 });
 
+it("refuses a drawing that is too large for Android to read back", async () => {
+  const device = await startWithDrawings([]);
+
+  await device.engine.store.set(saveDrawingAtom, { ...SUN, meta: { author: "a".repeat(700_000) } });
+  consumeErrorLogs();
+
+  expect(await listStoredNames(device)).toEqual([]);
+});
+
 it("finds each kind of reference", async () => {
   const device = await startWithDrawings([SUN]);
 
@@ -120,18 +129,13 @@ it("clears every reference to a deleted drawing", async () => {
   expect(device.engine.store.get(drawingReferencesAtom)).toEqual([]);
 });
 
-describe("when a deletion cannot clear a reference", () => {
-  let device;
+it("retains a drawing when its deletion cannot clear a reference", async () => {
+  const device = await startWithDrawings([SUN]);
+  await addEveryReference(device, SUN.id);
+  device.phone.storage.shouldFailWrite = (key) => key === "deviceAlerts";
 
-  beforeEach(async () => {
-    device = await startWithDrawings([SUN]);
-    await addEveryReference(device, SUN.id);
-    device.phone.storage.shouldFailWrite = (key) => key === "deviceAlerts";
-    await device.engine.store.set(deleteDrawingAtom, SUN.id);
-    consumeErrorLogs();
-  });
+  await device.engine.store.set(deleteDrawingAtom, SUN.id);
+  consumeErrorLogs();
 
-  it("retains the drawing", async () => {
-    expect(await listStoredNames(device)).toEqual(["Sun"]);
-  });
+  expect(await listStoredNames(device)).toEqual(["Sun"]);
 });
