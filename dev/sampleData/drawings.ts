@@ -1,13 +1,6 @@
-import { clamp } from "../../src/core/math";
 import { type BuiltInAnimationId, renderBuiltInAnimation } from "../../src/core/matrix/animations";
 import { LEVELS_PER_SHADE } from "../../src/core/matrix/sprite";
-import {
-  encodeFrame,
-  MAX_FRAME_COUNT,
-  MAX_FRAME_DURATION_MS,
-  MIN_FRAME_DURATION_MS,
-  type StoredDrawing,
-} from "../../src/models/Drawing";
+import { encodeFrame, MAX_FRAME_COUNT, type StoredDrawing } from "../../src/models/Drawing";
 import type { MatrixSize } from "../../src/models/Matrix";
 
 interface Sample {
@@ -18,9 +11,12 @@ interface Sample {
 }
 
 const SAMPLES: Sample[] = [
+  { name: "Lift-off", animationId: "rocket" },
   { name: "Heartbeat", animationId: "heart" },
+  { name: "Saturn", animationId: "planet", frameCount: 1 },
   { name: "Pond", animationId: "ripple" },
   { name: "Tiny heart", animationId: "heart", size: 13, frameCount: 1 },
+  { name: "Playlist", animationId: "headphones" },
 ];
 
 function createSampleDrawing(
@@ -32,7 +28,7 @@ function createSampleDrawing(
     .map(({ levels, durationMs }) =>
       encodeFrame({
         pixels: Array.from(levels, (level) => Math.round(level / LEVELS_PER_SHADE)),
-        durationMs: clamp(durationMs, MIN_FRAME_DURATION_MS, MAX_FRAME_DURATION_MS),
+        durationMs,
       }),
     );
   const timestamp = new Date(Date.UTC(2026, 0, 20 - index)).toISOString();

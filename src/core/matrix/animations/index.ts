@@ -1,13 +1,33 @@
 import type { StoredDrawing } from "../../../models/Drawing";
 import type { MatrixFrame, MatrixSize } from "../../../models/Matrix";
 import { renderDrawingFrames } from "../drawingFrames";
+import { renderBell } from "./bell";
+import { renderCar } from "./car";
+import { renderFireworks } from "./fireworks";
+import { renderHeadphones } from "./headphones";
 import { renderHeart } from "./heart";
+import { renderHouse } from "./house";
+import { renderPhone } from "./phone";
+import { renderPlanet } from "./planet";
 import { renderRipple } from "./ripple";
+import { renderRocket } from "./rocket";
+import { renderStar } from "./star";
+import { renderWatch } from "./watch";
 
 // The keys are stored in alerts and settings, so renaming one needs a storage migration.
 const RENDERERS = {
   heart: renderHeart,
+  bell: renderBell,
+  phone: renderPhone,
+  star: renderStar,
+  house: renderHouse,
+  rocket: renderRocket,
+  planet: renderPlanet,
+  fireworks: renderFireworks,
   ripple: renderRipple,
+  headphones: renderHeadphones,
+  watch: renderWatch,
+  car: renderCar,
 };
 
 export type BuiltInAnimationId = keyof typeof RENDERERS;
