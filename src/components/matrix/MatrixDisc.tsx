@@ -10,6 +10,7 @@ export interface DiscProps {
   diameter: number;
   /** Without a label the matrix is decorative, and hidden from TalkBack. */
   accessibilityLabel?: string;
+  isMirrored?: boolean;
 }
 
 interface MatrixDiscProps extends DiscProps {
@@ -25,7 +26,13 @@ const UnlitLeds = memo(({ size, diameter }: { size: MatrixSize; diameter: number
   </Svg>
 ));
 
-export function MatrixDisc({ size, diameter, accessibilityLabel, children }: MatrixDiscProps) {
+export function MatrixDisc({
+  size,
+  diameter,
+  accessibilityLabel,
+  isMirrored,
+  children,
+}: MatrixDiscProps) {
   const isDecorative = accessibilityLabel === undefined;
   return (
     <View
@@ -33,7 +40,11 @@ export function MatrixDisc({ size, diameter, accessibilityLabel, children }: Mat
       role="img"
       aria-label={accessibilityLabel}
       aria-hidden={isDecorative}
-      style={[styles.disc, { width: diameter, height: diameter, borderRadius: diameter / 2 }]}
+      style={[
+        styles.disc,
+        isMirrored && styles.mirrored,
+        { width: diameter, height: diameter, borderRadius: diameter / 2 },
+      ]}
     >
       <UnlitLeds size={size} diameter={diameter} />
       <Svg width={diameter} height={diameter} viewBox={getViewBox(size)} style={styles.litLeds}>
@@ -45,5 +56,6 @@ export function MatrixDisc({ size, diameter, accessibilityLabel, children }: Mat
 
 const styles = StyleSheet.create({
   disc: { backgroundColor: matrixColors.disc, pointerEvents: "none" },
+  mirrored: { transform: [{ scaleX: -1 }] },
   litLeds: { position: "absolute" },
 });

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 
 import { matrixSizeAtom } from "../../atoms/deviceAtoms";
+import { useEngine } from "../../hooks/useEngine";
 import { useToyClip } from "../../hooks/useToyClip";
 import type { ToyId } from "../../models/ToyConfig";
 import type { DiscProps } from "./MatrixDisc";
@@ -16,5 +17,6 @@ interface ToyPreviewProps extends DiscProps {
 export function ToyPreview({ toyId, isToyScreen = false, ...discProps }: ToyPreviewProps) {
   const clip = useToyClip(toyId, isToyScreen);
   const size = useAtomValue(matrixSizeAtom);
-  return <MatrixView clip={clip} size={size} {...discProps} />;
+  const isMirrored = useEngine().toys.some((toy) => toy.id === toyId && toy.isMirroredOnScreen);
+  return <MatrixView clip={clip} size={size} isMirrored={isMirrored} {...discProps} />;
 }
