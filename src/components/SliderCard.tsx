@@ -14,6 +14,7 @@ interface SliderCardProps {
   maximumValue: number;
   step?: number;
   onValueChange: (value: number) => void;
+  onSlidingComplete?: () => void;
 }
 
 export function SliderCard({ label, valueText, step = 1, ...sliderProps }: SliderCardProps) {

@@ -6,6 +6,9 @@ export type MatrixSize = z.infer<typeof matrixSizeSchema>;
 
 export const MAX_LEVEL = 15;
 
+/** Space between the LED grid and the edge of the disc, as a fraction of the grid's width. */
+export const DISC_MARGIN_RATIO = 0.06;
+
 export interface MatrixFrame {
   /** size² brightness levels, 0-15, row by row as seen from the rear of the phone. */
   levels: Uint8Array;

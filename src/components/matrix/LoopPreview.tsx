@@ -13,6 +13,8 @@ import { MatrixView } from "./MatrixView";
 interface LoopPreviewProps extends DiscProps {
   /** Memoise this array: a new one is encoded and copied to the UI thread. */
   frames: readonly MatrixFrame[];
+  /** True when the user pressed play, which overrides reduced motion. */
+  isUserInitiated?: boolean;
 }
 
 function AnimatedLoop({ frames, ...discProps }: LoopPreviewProps) {

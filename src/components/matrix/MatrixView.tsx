@@ -33,20 +33,22 @@ interface MatrixViewProps extends DiscProps {
   size: MatrixSize;
   /** The levels that `clip` can contain. Each costs one SVG path. */
   levels?: readonly number[];
+  /** True when the user pressed play, which overrides reduced motion. */
+  isUserInitiated?: boolean;
 }
 
 /** Plays a clip by switching path data on the UI thread, without React renders. */
-export const MatrixView = memo(({ clip, levels = LIT_LEVELS, ...discProps }: MatrixViewProps) => {
-  const frame = useCurrentFrame(
-    clip,
-    discProps.diameter < SMALL_DIAMETER ? SMALL_FRAME_INTERVAL_MS : 1,
-  );
-  const paths = useDerivedValue(() => buildLevelPaths(frame.get()));
-  return (
-    <MatrixDisc {...discProps}>
-      {levels.map((level) => (
-        <LevelPath key={level} level={level} paths={paths} />
-      ))}
-    </MatrixDisc>
-  );
-});
+export const MatrixView = memo(
+  ({ clip, levels = LIT_LEVELS, isUserInitiated = false, ...discProps }: MatrixViewProps) => {
+    const intervalMs = discProps.diameter < SMALL_DIAMETER ? SMALL_FRAME_INTERVAL_MS : 1;
+    const frame = useCurrentFrame(clip, intervalMs, isUserInitiated);
+    const paths = useDerivedValue(() => buildLevelPaths(frame.get()));
+    return (
+      <MatrixDisc {...discProps}>
+        {levels.map((level) => (
+          <LevelPath key={level} level={level} paths={paths} />
+        ))}
+      </MatrixDisc>
+    );
+  },
+);

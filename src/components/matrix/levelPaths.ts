@@ -1,11 +1,8 @@
 import { LED_INDICES } from "../../core/matrix/mask";
-import { type MatrixSize, MAX_LEVEL } from "../../models/Matrix";
+import { DISC_MARGIN_RATIO, type MatrixSize, MAX_LEVEL } from "../../models/Matrix";
 
 /** With a 0.3 round-joined stroke, a half-unit square is a rounded LED at 80% of the pitch. */
 export const LED_STROKE = { strokeWidth: 0.3, strokeLinejoin: "round" } as const;
-
-/** Space between the LED grid and the edge of the disc, as a fraction of the grid's width. */
-const DISC_MARGIN_RATIO = 0.06;
 
 const UNLIT_CHANNEL_VALUE = 26;
 

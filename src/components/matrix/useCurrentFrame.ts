@@ -18,8 +18,9 @@ import type { EncodedClip } from "../../models/Matrix";
 export function useCurrentFrame(
   clip: DerivedValue<EncodedClip | null>,
   minIntervalMs: number,
+  isUserInitiated: boolean,
 ): DerivedValue<string> {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useReducedMotion() && !isUserInitiated;
   const isPlaying = useIsScreenActive() && !isMotionReduced;
   const playingFrame = useSharedValue("");
   const lastSlot = useSharedValue(0);
