@@ -11,6 +11,9 @@ import { findPosterFrameIndex, getFrameIndex } from "../../core/matrix/playback"
 import { useIsScreenActive } from "../../hooks/useIsScreenActive";
 import type { EncodedClip } from "../../models/Matrix";
 
+/** A loop usually starts on its resting pose, so only a nearly blank start is skipped. */
+const STILL_MIN_LIT_RATIO = 0.5;
+
 /**
  * Plays `clip` on the UI thread and returns the digits of the frame that is due, sampled at most
  * once per `minIntervalMs`. Under reduced motion it returns one representative frame per clip.
@@ -44,7 +47,9 @@ export function useCurrentFrame(
     if (!currentClip) return "";
 
     const { frames, shouldLoop } = currentClip;
-    return frames[shouldLoop ? findPosterFrameIndex(frames) : frames.length - 1];
+    return frames[
+      shouldLoop ? findPosterFrameIndex(frames, STILL_MIN_LIT_RATIO) : frames.length - 1
+    ];
   });
 
   return isMotionReduced ? stillFrame : playingFrame;

@@ -15,10 +15,11 @@ export function getFrameIndex(clip: EncodedClip, timeMs: number): number {
 }
 
 /**
- * Returns the index of the first frame with the most lit pixels, for use as a thumbnail or still.
- * Each frame is a digit string in which "0" is off.
+ * Returns the index of the first frame that has at least `minLitRatio` of the highest count of lit
+ * pixels, for use as a thumbnail or still. Each frame is a digit string in which "0" is off.
  */
-export function findPosterFrameIndex(frames: readonly string[]): number {
+export function findPosterFrameIndex(frames: readonly string[], minLitRatio = 1): number {
   const litCounts = frames.map((digits) => digits.replace(/0+/g, "").length);
-  return litCounts.indexOf(Math.max(...litCounts));
+  const minLitCount = Math.max(...litCounts) * minLitRatio;
+  return litCounts.findIndex((litCount) => litCount >= minLitCount);
 }
