@@ -1,7 +1,7 @@
 import { interpolateLinear } from "../math";
 import type { AccelerometerSample } from "../platform/types/feeds";
-import type { MotionEvent, Pose } from "./motionEvents";
-import { classifyPose } from "./pose";
+import type { MotionEvent, Pose, VerticalPose } from "./motionEvents";
+import { classifyPose, findNearestVerticalPose, isVerticalPose } from "./pose";
 
 const STANDARD_GRAVITY = 9.81;
 const SHAKE_THRESHOLD = 2.5 * STANDARD_GRAVITY;
@@ -10,7 +10,9 @@ const SHAKE_QUIET_MS = 600;
 const GRAVITY_TIME_CONSTANT_MS = 100;
 const POSE_SETTLE_MS = 250;
 const SIDE_SETTLE_MS = 1000;
-const GRAVITY_EVENT_INTERVAL_MS = 100;
+/** Sand renders 13 frames per event, and has a budget of 60 frames a second. */
+const GRAVITY_EVENT_INTERVAL_MS = 220;
+/** In m/s². */
 const GRAVITY_EVENT_MIN_CHANGE = 0.6;
 
 /** Turns accelerometer samples into motion events. */
@@ -19,33 +21,43 @@ export class MotionDetector {
   private reportedGravity: AccelerometerSample | null = null;
   private pose: Pose = "tilted";
   private candidate: { pose: Pose; sinceMs: number } = { pose: "tilted", sinceMs: 0 };
-  private lastVerticalPose: Pose | null = null;
+  private lastVerticalPose: VerticalPose | null = null;
+  private firstSampleMs = 0;
   private lastPeakMs = -Infinity;
 
   processSample(sample: AccelerometerSample): MotionEvent[] {
     if (!this.gravity) return this.processFirstSample(sample);
-
-    const isShaking = sample.timestampMs - this.lastPeakMs < SHAKE_QUIET_MS;
     if (Math.hypot(sample.x, sample.y, sample.z) >= SHAKE_THRESHOLD) {
-      this.lastPeakMs = sample.timestampMs;
-      this.candidate = { pose: this.pose, sinceMs: sample.timestampMs };
-      return isShaking ? [] : [{ type: "shake" }];
-    }
-    if (isShaking) {
-      this.gravity = { ...this.gravity, timestampMs: sample.timestampMs };
-      return [];
+      return this.processPeak(sample);
     }
 
     this.gravity = filterGravity(this.gravity, sample);
+    if (this.isShaking(sample.timestampMs)) return [];
     return [...this.updatePose(this.gravity), ...this.reportGravity(this.gravity)];
   }
 
+  private isShaking(timestampMs: number): boolean {
+    return timestampMs - this.lastPeakMs < SHAKE_QUIET_MS;
+  }
+
   private processFirstSample(sample: AccelerometerSample): MotionEvent[] {
+    const pose = classifyPose(sample, "tilted");
     this.gravity = sample;
-    this.pose = classifyPose(sample, "tilted");
-    this.candidate = { pose: this.pose, sinceMs: sample.timestampMs };
-    if (isVertical(this.pose)) this.lastVerticalPose = this.pose;
+    this.firstSampleMs = sample.timestampMs;
+    this.candidate = { pose, sinceMs: sample.timestampMs };
+    this.pose = pose === "side" ? "tilted" : pose;
+    // A phone at a reading angle is "faceUp", yet turning it upside down from there is a flip.
+    this.lastVerticalPose = findNearestVerticalPose(sample);
     return [{ type: "motionStarted", pose: this.pose }, ...this.reportGravity(sample)];
+  }
+
+  private processPeak({ timestampMs }: AccelerometerSample): MotionEvent[] {
+    const events: MotionEvent[] = this.isShaking(timestampMs) ? [] : [{ type: "shake" }];
+    // The first sample was part of this shake, so it did not measure gravity.
+    if (timestampMs - this.firstSampleMs < POSE_SETTLE_MS) this.lastVerticalPose = null;
+    this.lastPeakMs = timestampMs;
+    this.candidate = { pose: this.pose, sinceMs: timestampMs };
+    return events;
   }
 
   private updatePose(gravity: AccelerometerSample): MotionEvent[] {
@@ -53,15 +65,18 @@ export class MotionDetector {
     if (pose !== this.candidate.pose) this.candidate = { pose, sinceMs: gravity.timestampMs };
 
     const settleMs = pose === "side" ? SIDE_SETTLE_MS : POSE_SETTLE_MS;
-    if (pose === this.pose || gravity.timestampMs - this.candidate.sinceMs <= settleMs) return [];
+    if (gravity.timestampMs - this.candidate.sinceMs <= settleMs) return [];
 
-    const events: MotionEvent[] = [{ type: "poseChanged", pose }];
-    if (this.pose === "faceDown" || this.pose === "faceUp") events.push({ type: "pickUp" });
-    if (isVertical(pose)) {
+    const events: MotionEvent[] = [];
+    if (pose !== this.pose) {
+      events.push({ type: "poseChanged", pose });
+      if (this.pose === "faceDown" || this.pose === "faceUp") events.push({ type: "pickUp" });
+      this.pose = pose;
+    }
+    if (isVerticalPose(pose)) {
       if (this.lastVerticalPose && this.lastVerticalPose !== pose) events.push({ type: "flip" });
       this.lastVerticalPose = pose;
     }
-    this.pose = pose;
     return events;
   }
 
@@ -76,10 +91,6 @@ export class MotionDetector {
     this.reportedGravity = gravity;
     return [{ type: "gravityChanged", gravity: { x, y, z } }];
   }
-}
-
-function isVertical(pose: Pose): boolean {
-  return pose === "up" || pose === "down";
 }
 
 /** A first-order low-pass filter that is independent of the sample rate. */

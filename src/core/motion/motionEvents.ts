@@ -1,7 +1,10 @@
 import type { Acceleration } from "../platform/types/feeds";
 
-/** "up" is upright and "down" is upside down. "tilted" is every attitude between the others. */
-export type Pose = "up" | "down" | "side" | "faceUp" | "faceDown" | "tilted";
+/** "up" is upright and "down" is upside down. */
+export type VerticalPose = "up" | "down";
+
+/** "side" requires over 1 s in that attitude. "tilted" is every attitude between the others. */
+export type Pose = VerticalPose | "side" | "faceUp" | "faceDown" | "tilted";
 
 export type MotionEvent =
   /** The first sample of a subscription. It sets the pose and is never a gesture. */
@@ -13,5 +16,5 @@ export type MotionEvent =
   /** The phone has left a flat pose. */
   | { type: "pickUp" }
   | { type: "shake" }
-  /** Filtered gravity, emitted only on a visible change and at most 10 times a second. */
+  /** Filtered gravity, emitted only on a visible change and fewer than 5 times a second. */
   | { type: "gravityChanged"; gravity: Acceleration };
