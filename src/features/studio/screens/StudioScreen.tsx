@@ -5,12 +5,13 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { GalleryContent } from "../components/gallery/GalleryContent";
 import { NewDrawingButtons } from "../components/gallery/NewDrawingButtons";
+import { ImportButton } from "../components/import/ImportButton";
 
 export function StudioScreen() {
   const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title={t("studio.title")} />
+      <ScreenHeader title={t("studio.title")} actions={<ImportButton />} />
       <View style={styles.content}>
         <GalleryContent />
         <NewDrawingButtons />

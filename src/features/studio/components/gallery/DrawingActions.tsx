@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { useAddDrawing } from "../../hooks/useAddDrawing";
 import { useCanvasMembership } from "../../hooks/useCanvasMembership";
+import { useShareFile } from "../../hooks/useShareFile";
 import { appendNameSuffix } from "../../logic/drawingRecords";
+import { createGifFile, createJsonFile } from "../../logic/exportFiles";
+import { TaskDialog } from "../TaskDialog";
 import { DeleteDrawingDialog } from "./DeleteDrawingDialog";
 import { DrawingMenu, type MenuItem } from "./DrawingMenu";
 import { RenameDrawingDialog } from "./RenameDrawingDialog";
@@ -15,10 +18,22 @@ export function DrawingActions(props: DrawingActionProps) {
   const { t } = useTranslation();
   const addDrawing = useAddDrawing();
   const { isOnCanvas, addToCanvas, removeFromCanvas } = useCanvasMembership(drawing.id);
-  const [step, setStep] = useState<"menu" | "rename" | "delete">("menu");
+  const { shareFile, reportShareFailure } = useShareFile(onClose);
+  const [step, setStep] = useState<"menu" | "rename" | "encodeGif" | "delete">("menu");
 
   if (step === "rename") return <RenameDrawingDialog {...props} />;
   if (step === "delete") return <DeleteDrawingDialog {...props} />;
+  if (step === "encodeGif") {
+    return (
+      <TaskDialog
+        title={t("studio.share.encoding")}
+        runTask={(reportProgress) => createGifFile(drawing, reportProgress)}
+        onSuccess={shareFile}
+        onFailure={reportShareFailure}
+        onCancel={onClose}
+      />
+    );
+  }
 
   function duplicateDrawing() {
     onClose();
@@ -34,6 +49,12 @@ export function DrawingActions(props: DrawingActionProps) {
   const items: MenuItem[] = [
     { icon: "rename-outline", label: t("studio.menu.rename"), onPress: () => setStep("rename") },
     { icon: "content-copy", label: t("studio.menu.duplicate"), onPress: duplicateDrawing },
+    {
+      icon: "share-variant-outline",
+      label: t("studio.share.file"),
+      onPress: () => shareFile(createJsonFile(drawing)),
+    },
+    { icon: "file-gif-box", label: t("studio.share.gif"), onPress: () => setStep("encodeGif") },
     {
       icon: isOnCanvas ? "image-off-outline" : "image-outline",
       label: t(isOnCanvas ? "studio.canvas.remove" : "studio.canvas.add"),

@@ -14,7 +14,6 @@ import { spacing } from "../../../../theme/spacing";
 import { DrawingOverview } from "../DrawingOverview";
 
 export interface MenuItem extends Required<Action> {
-  description?: string;
   isDestructive?: boolean;
 }
 
@@ -32,15 +31,12 @@ export function DrawingMenu({ title, drawing, items, onDismiss }: DrawingMenuPro
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Card>
-          <DrawingOverview drawing={drawing} />
-        </Card>
+        <DrawingOverview drawing={drawing} />
         <Card isPadded={false}>
-          {items.map(({ label, description, icon, isDestructive, onPress }) => (
+          {items.map(({ label, icon, isDestructive, onPress }) => (
             <ListRow
               key={label}
               title={label}
-              subtitle={description}
               hasChevron={false}
               leading={
                 <Icon
@@ -62,5 +58,5 @@ export function DrawingMenu({ title, drawing, items, onDismiss }: DrawingMenuPro
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

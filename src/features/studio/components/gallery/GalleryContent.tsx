@@ -9,6 +9,7 @@ import { useAllDrawings } from "../../../../hooks/useAllDrawings";
 import { spacing } from "../../../../theme/spacing";
 import { PENCIL_ART, READ_ERROR_ART } from "../../logic/galleryArt";
 import { DraftNotice } from "../editor/DraftNotice";
+import { ImportHint } from "../import/ImportHint";
 import { DrawingGrid } from "./DrawingGrid";
 import { NEW_DRAWING_BUTTONS_HEIGHT } from "./NewDrawingButtons";
 
@@ -37,6 +38,7 @@ export function GalleryContent() {
           message={t("studio.empty.message")}
         />
       )}
+      {status === "loaded" && <ImportHint />}
     </View>
   );
 }

@@ -1,0 +1,60 @@
+import type { Frame as GifFrameInfo } from "omggif";
+
+import type { RgbaImage } from "../../../../core/platform/types/files";
+import { DrawingFileError } from "../DrawingFileError";
+import { createImage, reduceImage } from "../image/resampleImage";
+import { CHANNEL_COUNT, type ImageFrame } from "../image/types";
+import type { ProgressReporter } from "../progress";
+import { hasValidLzwData } from "./lzwValidation";
+import type { ParsedGif } from "./parseGif";
+
+const DISPOSAL_RESTORE_BACKGROUND = 2;
+const DISPOSAL_RESTORE_PREVIOUS = 3;
+
+/** Small frames share a progress report, because each report waits for a turn of the UI. */
+const PIXELS_PER_REPORT = 100_000;
+
+/** The fixed cost of a frame, as the number of pixels that take as long to decode. */
+const FRAME_OVERHEAD_PIXELS = 500;
+
+function clearRectangle(canvas: RgbaImage, { x, y, width, height }: GifFrameInfo): void {
+  const emptyRow = new Uint8Array(width * CHANNEL_COUNT);
+  for (let row = y; row < y + height; row++) {
+    canvas.pixels.set(emptyRow, (row * canvas.width + x) * CHANNEL_COUNT);
+  }
+}
+
+/** Returns a reduced image for each of `frames`. Skipped frames still contribute to later ones. */
+export async function decodeGif(
+  { bytes, reader, frames }: ParsedGif,
+  reportProgress: ProgressReporter,
+): Promise<ImageFrame[]> {
+  const canvas = createImage(reader.width, reader.height);
+  const frameCount = frames[frames.length - 1].index + 1;
+  const imageFrames: ImageFrame[] = [];
+  let unreportedPixelCount = 0;
+
+  for (let index = 0; index < frameCount; index++) {
+    const info = reader.frameInfo(index);
+    if (!hasValidLzwData(bytes, info)) {
+      throw new DrawingFileError("invalidImage", `Frame ${index} has invalid LZW data`);
+    }
+    const savedPixels = info.disposal === DISPOSAL_RESTORE_PREVIOUS ? canvas.pixels.slice() : null;
+    reader.decodeAndBlitFrameRGBA(index, canvas.pixels);
+
+    const nextFrame = frames[imageFrames.length];
+    if (nextFrame.index === index) {
+      imageFrames.push({ image: reduceImage(canvas), durationMs: nextFrame.durationMs });
+    }
+
+    if (savedPixels) canvas.pixels = savedPixels;
+    if (info.disposal === DISPOSAL_RESTORE_BACKGROUND) clearRectangle(canvas, info);
+
+    unreportedPixelCount += canvas.width * canvas.height + FRAME_OVERHEAD_PIXELS;
+    if (unreportedPixelCount >= PIXELS_PER_REPORT) {
+      unreportedPixelCount = 0;
+      await reportProgress((index + 1) / frameCount);
+    }
+  }
+  return imageFrames;
+}
