@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { spacing } from "../theme/spacing";
@@ -9,13 +9,23 @@ interface ScrollScreenProps extends ScreenHeaderProps {
   children: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
-export function ScrollScreen({ children, footer, ...headerProps }: ScrollScreenProps) {
+export function ScrollScreen({
+  children,
+  footer,
+  scrollViewRef,
+  ...headerProps
+}: ScrollScreenProps) {
   return (
     <Screen>
       <ScreenHeader {...headerProps} />
-      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
