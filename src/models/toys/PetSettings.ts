@@ -7,11 +7,14 @@ export type PetSpecies = (typeof PET_SPECIES)[number];
 
 export const MAX_PET_NAME_LENGTH = 20;
 
+export const petNameSchema = createNameSchema(MAX_PET_NAME_LENGTH);
+
+/** Local time as "HH:mm". */
 const timeOfDaySchema = z.iso.time({ precision: z.TimePrecision.Minute });
 
 export const petSettingsSchema = z.object({
   species: z.enum(PET_SPECIES),
-  name: createNameSchema(MAX_PET_NAME_LENGTH),
+  name: petNameSchema,
   sleepStart: timeOfDaySchema,
   sleepEnd: timeOfDaySchema,
 });

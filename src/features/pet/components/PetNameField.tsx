@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "../../../components/Card";
+import { TextField } from "../../../components/TextField";
+import { useToySettings } from "../../../hooks/useToySettings";
+import { MAX_PET_NAME_LENGTH, petNameSchema } from "../../../models/toys/PetSettings";
+
+/** Saves each valid name as it is typed. Invalid text stays in the field, with its error. */
+export function PetNameField() {
+  const { t } = useTranslation();
+  const [{ name }, updateSettings] = useToySettings("pet");
+  const [text, setText] = useState(name);
+  const [nameBeforeEdit, setNameBeforeEdit] = useState(name);
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    // Backspacing to an empty field passes through one letter, which must not remain as the name.
+    const nextName =
+      nextText.trim() === "" ? nameBeforeEdit : petNameSchema.safeParse(nextText).data;
+    if (nextName !== undefined) updateSettings({ name: nextName });
+  }
+
+  function getErrorText() {
+    if (petNameSchema.safeParse(text).success) return undefined;
+    return text.trim() === ""
+      ? t("pet.name.empty")
+      : t("pet.name.tooLong", { maxLength: MAX_PET_NAME_LENGTH });
+  }
+
+  return (
+    <Card>
+      <TextField
+        label={t("pet.name.label")}
+        value={text}
+        errorText={getErrorText()}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onFocus={() => setNameBeforeEdit(name)}
+        onChangeText={changeText}
+      />
+    </Card>
+  );
+}
