@@ -7,7 +7,13 @@ import { PERMISSION_NAMES } from "../src/models/Permission";
 import { BrowserFiles } from "./browser/BrowserFiles";
 import { BrowserGradient } from "./browser/BrowserGradient";
 import { BrowserSystemScreens } from "./browser/BrowserSystemScreens";
-import { consumeSampleFlag, getDevice, MODELS_BY_DEVICE, reloadPage } from "./browser/pageOptions";
+import {
+  consumeSampleFlag,
+  getDevice,
+  hasAccelerometer,
+  MODELS_BY_DEVICE,
+  reloadPage,
+} from "./browser/pageOptions";
 import { persistPermissions } from "./browser/persistPermissions";
 import { createFakePhone } from "./fakes/createFakePhone";
 import { DevicePanel } from "./panel/DevicePanel";
@@ -29,6 +35,7 @@ async function startPreview(): Promise<void> {
   const files = new BrowserFiles();
   persistPermissions(phone.permissions);
   phone.appVisibility.setVisible(true);
+  phone.sensors.isPresent = hasAccelerometer();
   phone.audio.source = "music";
 
   if (consumeSampleFlag()) {

@@ -9,8 +9,16 @@ export const MODELS_BY_DEVICE: Record<DeviceMode, PhoneModel> = {
   preview: "other",
 };
 
+function getParameter(name: string): string | null {
+  return new URLSearchParams(page.location.search).get(name);
+}
+
+export function hasAccelerometer(): boolean {
+  return getParameter("accelerometer") !== "0";
+}
+
 export function getDevice(): DeviceMode {
-  const device = new URLSearchParams(page.location.search).get("device");
+  const device = getParameter("device");
   return device === "alwaysOn" || device === "preview" ? device : "full";
 }
 

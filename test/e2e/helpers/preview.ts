@@ -5,6 +5,7 @@ import type { DeviceMode } from "../../../src/models/DeviceProfile";
 export interface PreviewOptions {
   device?: DeviceMode;
   hasSampleData?: boolean;
+  hasAccelerometer?: boolean;
 }
 
 /** The browser preview: the app in its iframe, the device panel, and the system's dialogs. */
@@ -19,8 +20,14 @@ export class Preview {
     return this.page.getByRole("complementary", { name: "Device panel" });
   }
 
-  async openApp({ device = "full", hasSampleData = false }: PreviewOptions = {}) {
-    await this.page.goto(`/?device=${device}${hasSampleData ? "&sample=1" : ""}`);
+  async openApp({
+    device = "full",
+    hasSampleData = false,
+    hasAccelerometer = true,
+  }: PreviewOptions = {}) {
+    await this.page.goto(
+      `/?device=${device}&sample=${Number(hasSampleData)}&accelerometer=${Number(hasAccelerometer)}`,
+    );
     await this.waitForHeading("Dotling");
   }
 

@@ -22,8 +22,11 @@ export type Connection = NonNullable<ChargeState["connection"]>;
 
 export const INITIAL_CHARGE_STATE: ChargeState = { level: null, connection: null };
 
-/** A larger drop before an initial reading means that the phone was unplugged while nothing listened. */
-const MAX_PLUGGED_LEVEL_DROP = 2;
+/**
+ * A phone in heavy use drains a little on a weak charger. A larger drop before an initial reading
+ * means that it was unplugged while nothing listened.
+ */
+const MAX_PLUGGED_LEVEL_DROP = 10;
 
 /** Returns the stored connection when `status` continues it, and null when it has ended. */
 export function getContinuedConnection(
