@@ -10,8 +10,8 @@ const SHAKE_QUIET_MS = 600;
 const GRAVITY_TIME_CONSTANT_MS = 100;
 const POSE_SETTLE_MS = 250;
 const SIDE_SETTLE_MS = 1000;
-/** Sand renders 13 frames per event, and has a budget of 60 frames a second. */
-const GRAVITY_EVENT_INTERVAL_MS = 220;
+/** Each event makes a toy render a new clip, so the rate counts against its frame budget. */
+const GRAVITY_EVENT_INTERVAL_MS = 200;
 /** In m/s². */
 const GRAVITY_EVENT_MIN_CHANGE = 0.6;
 

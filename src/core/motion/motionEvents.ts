@@ -16,5 +16,5 @@ export type MotionEvent =
   /** The phone has left a flat pose. */
   | { type: "pickUp" }
   | { type: "shake" }
-  /** Filtered gravity, emitted only on a visible change and fewer than 5 times a second. */
+  /** Filtered gravity, emitted only on a visible change and at most 5 times a second. */
   | { type: "gravityChanged"; gravity: Acceleration };
