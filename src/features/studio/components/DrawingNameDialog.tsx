@@ -52,7 +52,8 @@ export function DrawingNameDialog({
         autoFocus
         selectTextOnFocus
         label={t("common.drawingName.label")}
-        value={text}
+        // A portal delivers `value` one commit late, which moves the caret on Android.
+        defaultValue={initialName}
         errorText={
           name === undefined
             ? t("common.drawingName.invalid", { maxLength: MAX_DRAWING_NAME_LENGTH })
