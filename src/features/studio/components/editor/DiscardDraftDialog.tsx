@@ -1,0 +1,35 @@
+import { useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+
+import { deleteDraftAtom } from "../../../../atoms/draftAtoms";
+import { ConfirmDialog } from "../../../../components/ConfirmDialog";
+import type { StoredDrawing } from "../../../../models/Drawing";
+
+interface DiscardDraftDialogProps {
+  draft: StoredDrawing;
+  cancelLabel?: string;
+  onDiscarded: () => void;
+  onCancel: () => void;
+}
+
+export function DiscardDraftDialog({
+  draft,
+  onDiscarded,
+  ...dialogProps
+}: DiscardDraftDialogProps) {
+  const { t } = useTranslation();
+  const deleteDraft = useSetAtom(deleteDraftAtom);
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={t("editor.discard.title")}
+      message={t("editor.discard.message", { name: draft.name })}
+      confirmLabel={t("editor.discard.confirm")}
+      onConfirm={() => {
+        deleteDraft(draft.id);
+        onDiscarded();
+      }}
+      {...dialogProps}
+    />
+  );
+}
