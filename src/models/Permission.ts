@@ -11,6 +11,9 @@ export const PERMISSION_NAMES = [
 ] as const;
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
+/** Android reports the caller's number only to an app that may also read the call log. */
+export const CONTACT_ALERT_PERMISSIONS = ["contacts", "phoneState", "callLog"] as const;
+
 /** After "blocked" the system no longer shows its dialog, so only its settings can grant. */
 export type PermissionRequestResult = "granted" | "denied" | "blocked";
 export type PermissionStatus = PermissionRequestResult | "notRequested";
@@ -21,3 +24,7 @@ export const permissionDenialSchema = z.object({
   name: z.enum(PERMISSION_NAMES),
   result: z.enum(["denied", "blocked"]),
 });
+
+export function isPermissionRefused(status: PermissionStatus): boolean {
+  return status === "denied" || status === "blocked";
+}

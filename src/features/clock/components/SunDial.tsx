@@ -14,7 +14,7 @@ const DIAL_SIZE = 248;
 const VIEW_BOX = `${-DIAL_SIZE / 2} ${-DIAL_SIZE / 2} ${DIAL_SIZE} ${DIAL_SIZE}`;
 const FACE_RADIUS = 116;
 const TICK_RADIUS = 100;
-const LABEL_RADIUS = 72;
+const LABEL_RADIUS = 70;
 const LABEL_BASELINE_OFFSET = 4;
 
 /** One tick per 15 minutes. */
@@ -74,7 +74,7 @@ export function SunDial({ timeMs, location, uses24HourClock, title, caption }: S
             </Text>
           );
         })}
-        <Text y={-2} fontSize={18} {...PRIMARY_TEXT}>
+        <Text y={-2} fontSize={17} {...PRIMARY_TEXT}>
           {title}
         </Text>
         <Text y={17} fontSize={13} {...SECONDARY_TEXT}>

@@ -38,7 +38,7 @@ export const SKY_PALETTES: Record<SkyPhase, SkyPalette> = {
 
 export const DIAL_COLORS = {
   /** Dark enough for a text contrast of 4.5 over every sky. */
-  face: "#0A1230B3",
+  face: "#0C1435E6",
   text: "#FFFFFF",
   secondaryText: "#D5DCEE",
   daylight: "#FFC45C",

@@ -43,7 +43,7 @@ const LAYOUTS: Record<MatrixSize, FaceLayout> = {
     secondDotRadius: 1,
   },
   13: {
-    hourHand: { length: 3.1, width: 1.3, level: MAX_LEVEL },
+    hourHand: { length: 3, width: 1.3, level: MAX_LEVEL },
     minuteHand: { length: 5.2, width: 1, level: 10 },
     markRadius: 6,
     hourMarkLevel: 2,

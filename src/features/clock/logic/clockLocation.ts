@@ -1,5 +1,6 @@
 import type { SharedContext } from "../../../engine/types";
 import type { Coordinates } from "../../../models/Coordinates";
+import { isPermissionRefused } from "../../../models/Permission";
 
 const MINUTES_PER_DEGREE = 4;
 
@@ -11,8 +12,7 @@ export function getClockLocation({ toyConfigs, permissions }: SharedContext): Co
   const { locationSource, manualLocation, lastKnownLocation } = toyConfigs.clock.settings;
   if (locationSource === "manual") return manualLocation;
 
-  const isRefused = permissions.location === "denied" || permissions.location === "blocked";
-  return isRefused ? null : lastKnownLocation;
+  return isPermissionRefused(permissions.location) ? null : lastKnownLocation;
 }
 
 export function needsLocationPermission({ toyConfigs, permissions }: SharedContext): boolean {

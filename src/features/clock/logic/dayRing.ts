@@ -4,16 +4,10 @@ import { renderStillClip } from "../../../core/matrix/clip";
 import { drawText, measureText } from "../../../core/matrix/font";
 import { FONT_3X5 } from "../../../core/matrix/font3x5";
 import { LED_INDICES } from "../../../core/matrix/mask";
-import {
-  getCenter,
-  getPolarPoint,
-  type Point,
-  type Raster,
-  setPixel,
-} from "../../../core/matrix/raster";
+import { getCenter, getPolarPoint, type Point, type Raster } from "../../../core/matrix/raster";
 import { drawSprite, getCenteredOffset, parseSpriteSheet } from "../../../core/matrix/sprite";
 import type { Coordinates } from "../../../models/Coordinates";
-import { type Clip, type MatrixSize, MAX_LEVEL } from "../../../models/Matrix";
+import type { Clip, MatrixSize } from "../../../models/Matrix";
 import { isDaylight, sampleDaylight } from "./daylight";
 import { getDayFraction } from "./wallClock";
 
@@ -21,15 +15,14 @@ const DAYLIGHT_LEVEL = 9;
 const NIGHT_LEVEL = 2;
 
 const [SUN, MOON] = parseSpriteSheet(`
-  20202 .3332
-  03330 332..
-  23332 331..
-  03330 332..
-  20202 .3332
+  20202 .300.
+  03330 33000
+  23332 33200
+  03330 33333
+  20202 .333.
 `);
 const MARKER_RADIUS = 2;
-const MARKER_ORBIT_RADIUS: Record<MatrixSize, number> = { 25: 9.6, 13: 2 };
-const SMALL_RING_RADIUS = 5.9;
+const MARKER_ORBIT_RADIUS: Record<MatrixSize, number> = { 25: 9.6, 13: 2.2 };
 
 const TEXT_HEIGHT = 5;
 /** Centres the time between the marker and the far side of the ring. */
@@ -65,9 +58,8 @@ function drawDaylight(raster: Raster, timeMs: number, location: Coordinates): vo
   }
 }
 
-/** Returns the pixel at `radius` from the centre, in the direction of `timeMs` on the dial. */
-function getDialPixel(size: MatrixSize, timeMs: number, radius: number): Point {
-  const { x, y } = getPolarPoint(size, getDayFraction(timeMs) - 0.5, radius);
+function getMarkerCenter(size: MatrixSize, timeMs: number): Point {
+  const { x, y } = getPolarPoint(size, getDayFraction(timeMs) - 0.5, MARKER_ORBIT_RADIUS[size]);
   return { x: Math.round(x), y: Math.round(y) };
 }
 
@@ -90,16 +82,12 @@ export function renderDayRing({ size, timeMs, location, uses24HourClock }: DayRi
   return renderStillClip(size, (raster) => {
     drawDaylight(raster, timeMs, location);
 
-    const marker = getDialPixel(size, timeMs, MARKER_ORBIT_RADIUS[size]);
+    const marker = getMarkerCenter(size, timeMs);
     const sprite = isDaylight(timeMs, location) ? SUN : MOON;
     drawSprite(raster, sprite, marker.x - MARKER_RADIUS, marker.y - MARKER_RADIUS);
 
     if (size === 25) {
       drawTime(raster, lightFormat(timeMs, uses24HourClock ? "HH:mm" : "h:mm"), marker);
-    } else {
-      // The marker's orbit is too small to read the hour from, so one LED of the ring marks it too.
-      const { x, y } = getDialPixel(size, timeMs, SMALL_RING_RADIUS);
-      setPixel(raster, x, y, MAX_LEVEL);
     }
   });
 }

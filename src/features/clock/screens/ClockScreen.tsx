@@ -33,7 +33,7 @@ export function ClockScreen() {
     <ToyScreenLayout
       toy={clockToy}
       status={formatTimeOfDay(minuteMs, uses24HourClock)}
-      detail={isDayRing && !location ? t("clock.analogFallback") : summary}
+      detail={isDayRing && !location ? t("clock.analogFallback", { reason: summary }) : summary}
     >
       <ClockStylePicker timeMs={minuteMs} location={location} />
       {isDayRing && (
