@@ -8,7 +8,7 @@ const SAMPLE_RATE_HZ = 48_000;
 const SWEEP_DURATION_MS = 4000;
 const BEAT_DURATION_MS = 500;
 
-export type AudioSource = "silence" | "sweep" | "music";
+type AudioSource = "silence" | "sweep" | "music";
 
 /** A bell curve over log frequency, `widthOctaves` wide, that peaks at 1. */
 function computePeak(frequencyHz: number, centerHz: number, widthOctaves: number): number {
@@ -33,9 +33,15 @@ function computeMagnitude(source: AudioSource, frequencyHz: number, timeMs: numb
 /** Emits FFT captures in the layout of Android's Visualizer. */
 export class FakeAudio extends SampleEmitter<AudioSpectrum> implements AudioLevels {
   source: AudioSource = "sweep";
+  /** Android may stop its callbacks during silence, instead of sending zeros. */
+  isSuspended = false;
 
   constructor(private readonly permissions: FakePermissions) {
     super(CAPTURE_INTERVAL_MS);
+  }
+
+  override emitValue(spectrum: AudioSpectrum): void {
+    if (!this.isSuspended) super.emitValue(spectrum);
   }
 
   protected createSample(): AudioSpectrum {

@@ -15,11 +15,16 @@ import {
 import { renderPermissionHint } from "./permissionHint";
 
 // The engine asks separately for the matrix and for the open screen, which show the same bars.
-const liveClipCache = new WeakMap<Capture, { size: MatrixSize; clip: Clip }>();
+let lastRender: { size: MatrixSize; capture: Capture; clip: Clip } | null = null;
 
 function renderLiveClip(size: MatrixSize, capture: Capture, timeMs: number): Clip {
-  const cached = liveClipCache.get(capture);
-  if (cached?.size === size && cached.clip.startsAtMs === timeMs) return cached.clip;
+  if (
+    lastRender?.size === size &&
+    lastRender.capture === capture &&
+    lastRender.clip.startsAtMs === timeMs
+  ) {
+    return lastRender.clip;
+  }
 
   const elapsedMs = Math.max(timeMs - capture.capturedAtMs, 0);
   // While the next capture is due, one more frame of waiting avoids a render just before it.
@@ -30,7 +35,7 @@ function renderLiveClip(size: MatrixSize, capture: Capture, timeMs: number): Cli
     startsAtMs: timeMs,
     expiresAtMs: timeMs + CAPTURE_INTERVAL_MS + graceMs,
   };
-  liveClipCache.set(capture, { size, clip });
+  lastRender = { size, capture, clip };
   return clip;
 }
 

@@ -1,5 +1,6 @@
 import type { AudioSpectrum } from "../../../core/platform/types/feeds";
 import type { ModuleContext, Reducer, SharedContext, ToyAvailability } from "../../../engine/types";
+import { isPermissionRefused } from "../../../models/Permission";
 import type { BarCount } from "../../../models/toys/MusicSettings";
 import { limitBarCount } from "./barArt";
 import { advanceKeyframes, type BarKeyframe, SETTLE_DURATION_MS } from "./barMotion";
@@ -33,8 +34,7 @@ export function getBarCount({ toyConfigs, matrixSize }: SharedContext): BarCount
 export function getMusicAvailability({ profile, permissions }: SharedContext): ToyAvailability {
   if (!profile.musicSupported) return "unsupported";
 
-  const isRefused = permissions.microphone === "denied" || permissions.microphone === "blocked";
-  return isRefused ? "permissionDenied" : "available";
+  return isPermissionRefused(permissions.microphone) ? "permissionDenied" : "available";
 }
 
 export function areBarsMoving({ lastSoundAtMs }: Capture, timeMs: number): boolean {
