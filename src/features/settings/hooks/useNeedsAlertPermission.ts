@@ -1,0 +1,15 @@
+import { usePermissions } from "../../../hooks/usePermissions";
+import type { UserData } from "../../../models/Backup";
+
+/** True when any of these alerts cannot play because a permission is not granted. */
+export function useNeedsAlertPermission({
+  contactAlerts,
+  deviceAlerts,
+}: Pick<UserData, "contactAlerts" | "deviceAlerts">): boolean {
+  const callPermissions = usePermissions(["contacts", "phoneState", "callLog"]);
+  const bluetoothPermission = usePermissions(["bluetooth"]);
+  return (
+    (contactAlerts.length > 0 && callPermissions.status !== "granted") ||
+    (deviceAlerts.length > 0 && bluetoothPermission.status !== "granted")
+  );
+}
