@@ -12,6 +12,8 @@ export interface OptionTileProps {
   isSelected: boolean;
   /** "checkbox" when several options can be selected together. */
   role?: "radio" | "checkbox";
+  /** The option's 1-based position in an ordered selection, shown as a badge. */
+  position?: number;
   /** The option's picture. */
   children: ReactNode;
   onPress: () => void;
@@ -23,6 +25,7 @@ export function OptionTile({
   width,
   isSelected,
   role = "radio",
+  position,
   children,
   onPress,
 }: OptionTileProps) {
@@ -31,7 +34,7 @@ export function OptionTile({
     <TouchableRipple
       borderless
       role={role}
-      aria-label={caption ? `${label}, ${caption}` : label}
+      aria-label={[label, position, caption].filter(Boolean).join(", ")}
       aria-checked={isSelected}
       style={[styles.tile, { width, backgroundColor: colors.surface }]}
       onPress={() => onPress()}
@@ -50,6 +53,13 @@ export function OptionTile({
             {caption}
           </SecondaryText>
         )}
+        {position !== undefined && (
+          <View style={[styles.badge, { backgroundColor: colors.primary }]}>
+            <Text variant="labelLarge" style={[styles.label, { color: colors.onPrimary }]}>
+              {position}
+            </Text>
+          </View>
+        )}
       </View>
     </TouchableRipple>
   );
@@ -67,4 +77,13 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   label: { maxWidth: "100%", textAlign: "center" },
+  badge: {
+    position: "absolute",
+    top: spacing.xs,
+    left: spacing.xs,
+    minWidth: spacing.xl,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.control,
+  },
 });

@@ -6,6 +6,7 @@ import { useAllDrawings } from "../../hooks/useAllDrawings";
 import type { NamedAnimation } from "../../hooks/useAnimation";
 import { spacing } from "../../theme/spacing";
 import { BottomSheet } from "../BottomSheet";
+import { PillButton } from "../PillButton";
 import { SectionTitle } from "../SectionTitle";
 import { AnimationTile, COLUMN_COUNT } from "./AnimationTile";
 import { DrawingsStatus } from "./DrawingsStatus";
@@ -18,10 +19,13 @@ export interface AnimationChoiceProps {
   onSelect: (animationId: string | null) => void;
 }
 
-interface AnimationPickerProps extends AnimationChoiceProps {
+interface AnimationPickerProps extends Omit<AnimationChoiceProps, "selectedId"> {
+  selectedId?: string | null;
+  /** Replaces `selectedId` for an ordered multiple selection, in which `onSelect` is a toggle. */
+  selectedIds?: readonly (string | null)[];
   /** False to offer only the user's drawings. */
   hasBuiltInAnimations?: boolean;
-  /** Also called after a selection. */
+  /** Also called after a single selection. */
   onDismiss: () => void;
 }
 
@@ -36,6 +40,7 @@ function splitIntoRows(ids: (string | null)[]): (string | null)[][] {
 export function AnimationPicker({
   title,
   selectedId,
+  selectedIds,
   nullOption,
   hasBuiltInAnimations = true,
   onSelect,
@@ -52,7 +57,15 @@ export function AnimationPicker({
 
   function selectAnimation(animationId: string | null) {
     onSelect(animationId);
-    onDismiss();
+    if (!selectedIds) onDismiss();
+  }
+
+  function getSelectionProps(animationId: string | null) {
+    if (!selectedIds) return { isSelected: animationId === selectedId };
+
+    const index = selectedIds.indexOf(animationId);
+    const isSelected = index >= 0;
+    return { role: "checkbox" as const, isSelected, position: isSelected ? index + 1 : undefined };
   }
 
   return (
@@ -76,13 +89,16 @@ export function AnimationPicker({
                 key={String(id)}
                 animationId={id}
                 nullOption={nullOption}
-                isSelected={id === selectedId}
                 onPress={() => selectAnimation(id)}
+                {...getSelectionProps(id)}
               />
             ))}
           </View>
         )}
       />
+      {selectedIds && (
+        <PillButton label={t("common.done")} style={styles.doneButton} onPress={onDismiss} />
+      )}
     </BottomSheet>
   );
 }
@@ -90,5 +106,6 @@ export function AnimationPicker({
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   sectionHeader: { gap: spacing.xs, marginBottom: spacing.sm },
+  doneButton: { margin: spacing.lg, marginTop: spacing.sm },
   row: { flexDirection: "row", gap: spacing.sm, marginBottom: spacing.sm },
 });

@@ -6,26 +6,29 @@ import { loadedDrawingsAtom } from "../../atoms/drawingAtoms";
 import { type NamedAnimation, useAnimation } from "../../hooks/useAnimation";
 import { useGridLayout } from "../../hooks/useGridLayout";
 import { LoopPreview } from "../matrix/LoopPreview";
-import { OptionTile } from "../OptionTile";
+import { OptionTile, type OptionTileProps } from "../OptionTile";
 
 export const COLUMN_COUNT = 3;
 
-interface AnimationTileProps {
+interface AnimationTileProps extends Pick<
+  OptionTileProps,
+  "isSelected" | "role" | "position" | "onPress"
+> {
   animationId: string | null;
   /** Shown when `animationId` is null. */
   nullOption?: NamedAnimation;
-  isSelected: boolean;
-  onPress: () => void;
+  /** How many tiles fit across the screen. */
+  columnCount?: number;
 }
 
 export function AnimationTile({
   animationId,
   nullOption,
-  isSelected,
-  onPress,
+  columnCount = COLUMN_COUNT,
+  ...tileProps
 }: AnimationTileProps) {
   const { t } = useTranslation();
-  const { tileWidth, previewDiameter } = useGridLayout(COLUMN_COUNT);
+  const { tileWidth, previewDiameter } = useGridLayout(columnCount);
   const matrixSize = useAtomValue(matrixSizeAtom);
   const drawing = useAtomValue(loadedDrawingsAtom).get(animationId ?? "");
   const animation = useAnimation(animationId) ?? nullOption;
@@ -38,8 +41,7 @@ export function AnimationTile({
         drawing && drawing.size > matrixSize ? t("common.animationPicker.scaledDown") : undefined
       }
       width={tileWidth}
-      isSelected={isSelected}
-      onPress={onPress}
+      {...tileProps}
     >
       <LoopPreview frames={animation.frames} diameter={previewDiameter} />
     </OptionTile>

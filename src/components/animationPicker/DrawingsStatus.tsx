@@ -1,11 +1,10 @@
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { matrixSizeAtom } from "../../atoms/deviceAtoms";
 import type { useAllDrawings } from "../../hooks/useAllDrawings";
 import { Hint } from "../Hint";
 import { LoadingState } from "../LoadingState";
 import { Notice } from "../Notice";
+import { ScaleDownHint } from "./ScaleDownHint";
 
 /** What a list of the user's drawings has to say first: loading, failed, empty or scaled down. */
 export function DrawingsStatus({
@@ -14,7 +13,6 @@ export function DrawingsStatus({
   reloadDrawings,
 }: ReturnType<typeof useAllDrawings>) {
   const { t } = useTranslation();
-  const matrixSize = useAtomValue(matrixSizeAtom);
 
   if (status === "loading") return <LoadingState />;
   if (status === "failed") {
@@ -30,8 +28,5 @@ export function DrawingsStatus({
   if (drawings.length === 0) {
     return <Hint icon="draw">{t("common.animationPicker.noDrawings")}</Hint>;
   }
-  if (drawings.some((drawing) => drawing.size > matrixSize)) {
-    return <Hint icon="arrow-collapse">{t("common.animationPicker.scaledDownWarning")}</Hint>;
-  }
-  return null;
+  return <ScaleDownHint drawings={drawings} />;
 }
