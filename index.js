@@ -1,5 +1,6 @@
 import "react-native-get-random-values";
 
+import { createElement } from "react";
 import { AppRegistry } from "react-native";
 
 import { startEngine } from "./src/app/startEngine";
@@ -10,10 +11,11 @@ const engine = startEngine(createAndroidServices());
 /** Runs when an Activity starts, so a process that a toy or an alert starts loads no UI module. */
 function loadRootComponent() {
   const { App } = require("./src/app/App");
-  const nativeComponents = { Gradient: require("react-native-linear-gradient").default };
+  const { LinearGradient } = require("react-native-linear-gradient");
+  const nativeComponents = { Gradient: LinearGradient };
 
   return function Root() {
-    return <App engine={engine} nativeComponents={nativeComponents} />;
+    return createElement(App, { engine, nativeComponents });
   };
 }
 
