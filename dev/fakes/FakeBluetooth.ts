@@ -7,11 +7,13 @@ import { SAMPLE_DEVICES } from "../sampleData/devices";
 import { Emitter } from "./Emitter";
 import type { FakeEventQueue } from "./FakeEventQueue";
 import type { FakePermissions } from "./FakePermissions";
+import { type ResponseMode, simulateResponse } from "./simulateResponse";
 import type { SystemScreens } from "./SystemScreens";
 
 export class FakeBluetooth extends Emitter<BluetoothEvent> implements BluetoothFeed {
   isEnabled = true;
   pairedDevices = SAMPLE_DEVICES;
+  responseMode: ResponseMode = "instant";
 
   constructor(
     private readonly eventQueue: FakeEventQueue,
@@ -27,6 +29,7 @@ export class FakeBluetooth extends Emitter<BluetoothEvent> implements BluetoothF
 
   async getPairedDevices(): Promise<PairedDevice[]> {
     this.permissions.assertGranted("bluetooth");
+    await simulateResponse(this.responseMode);
     return this.isEnabled ? this.pairedDevices : [];
   }
 

@@ -4,6 +4,7 @@ import { Emitter } from "./Emitter";
 import { FakeAudio } from "./FakeAudio";
 import { FakeBluetooth } from "./FakeBluetooth";
 import { FakeCalls } from "./FakeCalls";
+import { FakeContacts } from "./FakeContacts";
 import { FakeEventQueue } from "./FakeEventQueue";
 import { FakeFiles, FakeImageDecoder } from "./FakeFiles";
 import { FakeMatrix } from "./FakeMatrix";
@@ -15,7 +16,6 @@ import { FakeStorage } from "./FakeStorage";
 import { FakeToyHost } from "./FakeToyHost";
 import {
   FakeAppVisibility,
-  FakeContacts,
   FakeLocation,
   FakeLockScreen,
   FakeSystemInfo,

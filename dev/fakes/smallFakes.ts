@@ -1,5 +1,4 @@
 import { version } from "../../package.json";
-import type { Contact, ContactsPicker } from "../../src/core/platform/types/alerts";
 import type { LocationFeed } from "../../src/core/platform/types/feeds";
 import type { Unsubscribe } from "../../src/core/platform/types/subscription";
 import type {
@@ -9,7 +8,6 @@ import type {
   Vibrator,
 } from "../../src/core/platform/types/system";
 import type { Coordinates } from "../../src/models/Coordinates";
-import { SAMPLE_CONTACTS } from "../sampleData/contacts";
 import { Emitter } from "./Emitter";
 import type { FakePermissions } from "./FakePermissions";
 
@@ -56,17 +54,6 @@ export class FakeLocation implements LocationFeed {
 
   async getLastKnownLocation(): Promise<Coordinates | null> {
     return this.permissions.grantedNames.has("location") ? this.coordinates : null;
-  }
-}
-
-export class FakeContacts implements ContactsPicker {
-  contacts = SAMPLE_CONTACTS;
-
-  constructor(private readonly permissions: FakePermissions) {}
-
-  async getContacts(): Promise<Contact[]> {
-    this.permissions.assertGranted("contacts");
-    return this.contacts;
   }
 }
 

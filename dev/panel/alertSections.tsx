@@ -1,8 +1,9 @@
 import { useState } from "react";
 
-import { SAMPLE_CONTACTS } from "../sampleData/contacts";
+import type { ResponseMode } from "../fakes/simulateResponse";
+import { generateContacts, SAMPLE_CONTACTS } from "../sampleData/contacts";
 import { SAMPLE_DEVICES } from "../sampleData/devices";
-import { ButtonRow, type PhoneProps, Section, Toggle } from "./controls";
+import { ButtonRow, Choice, type PhoneProps, Section, Toggle } from "./controls";
 
 const CALLERS = [
   ...SAMPLE_CONTACTS.filter((contact) => contact.phoneNumbers.length > 0).map((contact) => ({
@@ -17,7 +18,41 @@ const CALLERS = [
   { label: "Withheld", phoneNumber: "" },
 ];
 
-export function CallSection({ phone: { calls } }: PhoneProps) {
+const CONTACT_LISTS = { none: [], sample: SAMPLE_CONTACTS, large: generateContacts(5000) };
+
+/** Applies to the app's next read of the list. */
+function ResponseModeChoice({ service }: { service: { responseMode: ResponseMode } }) {
+  return (
+    <Choice
+      labels={{ instant: "Instant", slow: "Slow", failing: "Failing" }}
+      value={service.responseMode}
+      onChange={(mode) => (service.responseMode = mode)}
+    />
+  );
+}
+
+function AddressBookSection({ phone: { contacts, appVisibility } }: PhoneProps) {
+  const [listName, setListName] = useState<keyof typeof CONTACT_LISTS>("sample");
+
+  function selectList(name: keyof typeof CONTACT_LISTS) {
+    setListName(name);
+    contacts.contacts = CONTACT_LISTS[name];
+    appVisibility.reopenApp();
+  }
+
+  return (
+    <Section title="Address book">
+      <Choice
+        labels={{ none: "Empty", sample: "Sample", large: "5,000" }}
+        value={listName}
+        onChange={selectList}
+      />
+      <ResponseModeChoice service={contacts} />
+    </Section>
+  );
+}
+
+function IncomingCallSection({ phone: { calls } }: PhoneProps) {
   const [callerLabel, setCallerLabel] = useState("Home");
   const caller = CALLERS.find(({ label }) => label === callerLabel) ?? CALLERS[0];
   const isRinging = calls.ringingCall !== null;
@@ -49,7 +84,19 @@ export function CallSection({ phone: { calls } }: PhoneProps) {
           { label: "Miss", disabled: !isRinging, onClick: () => calls.missCall() },
         ]}
       />
+      <ButtonRow
+        buttons={[{ label: "View call history", onClick: () => calls.markMissedCallsSeen() }]}
+      />
     </Section>
+  );
+}
+
+export function CallSection({ phone }: PhoneProps) {
+  return (
+    <>
+      <IncomingCallSection phone={phone} />
+      <AddressBookSection phone={phone} />
+    </>
   );
 }
 
@@ -92,6 +139,7 @@ export function BluetoothSection({ phone }: PhoneProps) {
           />
         </div>
       ))}
+      <ResponseModeChoice service={bluetooth} />
     </Section>
   );
 }

@@ -19,3 +19,18 @@ export const SAMPLE_CONTACTS: Contact[] = [
   { contactKey: "office", displayLabel: "Office", phoneNumbers: ["020 7946 0106,214"] },
   { contactKey: "school", displayLabel: "School", phoneNumbers: ["020 7946 0107"] },
 ];
+
+const GIVEN_NAMES = ["Ada", "Björn", "Chloé", "Dev", "Esi", "José", "Łucja", "Mei", "Omar", "Zoë"];
+const FAMILY_NAMES = ["Adeyemi", "Brown", "García", "Müller", "Nguyễn", "O’Neil", "Sørensen"];
+
+/** Returns up to 10,000 contacts with distinct names and numbers, grouped by given name. */
+export function generateContacts(contactCount: number): Contact[] {
+  return Array.from({ length: contactCount }, (_, index) => {
+    const givenName = GIVEN_NAMES[Math.floor((index * GIVEN_NAMES.length) / contactCount)];
+    return {
+      contactKey: `generated-${index}`,
+      displayLabel: `${givenName} ${FAMILY_NAMES[index % FAMILY_NAMES.length]} ${index + 1}`,
+      phoneNumbers: [`01632 96${String(index).padStart(4, "0")}`],
+    };
+  });
+}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTheme } from "react-native-paper";
 
+import { MissedCallCards } from "../features/alerts/components/MissedCallCards";
 import { ContactAlertScreen } from "../features/alerts/screens/ContactAlertScreen";
 import { ContactPickerScreen } from "../features/alerts/screens/ContactPickerScreen";
 import { BadgeEditorScreen } from "../features/badge/screens/BadgeEditorScreen";
@@ -30,6 +31,10 @@ import { renderScreenFocusProvider } from "./ScreenFocusProvider";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+function HomeRoute() {
+  return <HomeScreen notices={<MissedCallCards />} />;
+}
+
 export function AppNavigator() {
   const { dark, colors } = useTheme();
   const navigationTheme = useMemo(
@@ -47,7 +52,7 @@ export function AppNavigator() {
         screenLayout={renderScreenFocusProvider}
         screenOptions={{ headerShown: false }}
       >
-        <Stack.Screen name="home" component={HomeScreen} />
+        <Stack.Screen name="home" component={HomeRoute} />
         <Stack.Screen name="clock" component={ClockScreen} />
         <Stack.Screen name="music" component={MusicScreen} />
         <Stack.Screen name="charge" component={ChargeScreen} />

@@ -48,3 +48,18 @@ export function createLoopClip(frames: readonly MatrixFrame[], startsAtMs = 0): 
 export function getTotalDurationMs(frames: readonly { durationMs: number }[]): number {
   return frames.reduce((total, frame) => total + frame.durationMs, 0);
 }
+
+/** Loops `frames` for exactly `totalDurationMs`, shortening the last frame to fit. */
+export function repeatFrames(
+  frames: readonly MatrixFrame[],
+  totalDurationMs: number,
+): MatrixFrame[] {
+  const repeatedFrames: MatrixFrame[] = [];
+  let remainingMs = totalDurationMs;
+  while (remainingMs > 0) {
+    const { levels, durationMs } = frames[repeatedFrames.length % frames.length];
+    repeatedFrames.push({ levels, durationMs: Math.min(durationMs, remainingMs) });
+    remainingMs -= durationMs;
+  }
+  return repeatedFrames;
+}

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconAction } from "../../../components/IconAction";
@@ -10,7 +11,12 @@ import { Shortcuts } from "../components/Shortcuts";
 import { ToyRow } from "../components/ToyRow";
 import { useEnabledToys } from "../hooks/useEnabledToys";
 
-export function HomeScreen() {
+interface HomeScreenProps {
+  /** Cards from other features, shown first. */
+  notices: ReactNode;
+}
+
+export function HomeScreen({ notices }: HomeScreenProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { toys } = useEngine();
@@ -28,6 +34,7 @@ export function HomeScreen() {
         />
       }
     >
+      {notices}
       <DeviceCard />
       <Shortcuts />
       <SectionTitle>{t("home.toyCount", { enabledCount, totalCount: toys.length })}</SectionTitle>

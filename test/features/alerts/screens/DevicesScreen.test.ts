@@ -1,0 +1,100 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { deviceAlertsAtom } from "../../../../src/atoms/collectionAtoms";
+import { EARBUDS_ALERT, listPlayedAnimations } from "../../../helpers/alerts";
+import { createDrawing } from "../../../helpers/drawings";
+import { performAction, pressButton, pressByRole } from "../../../helpers/renderApp";
+import { openAlerts } from "./openAlerts";
+
+async function openDevices(options?: Parameters<typeof openAlerts>[0]) {
+  const device = await openAlerts({ contactAlerts: [], ...options });
+  // Paper's bar ignores presses until it has been laid out.
+  fireEvent(screen.getByTestId("bottom-navigation-bar"), "layout", {
+    nativeEvent: { layout: { width: 360, height: 80 } },
+  });
+  await pressByRole("tab", "Devices");
+  return device;
+}
+
+it("lists the paired devices once the permission is granted", async () => {
+  await openDevices({ permissions: [] });
+
+  await pressButton("Allow");
+
+  expect(screen.getByRole("button", { name: "Earbuds, Headphones" })).toBeOnTheScreen();
+});
+
+it("plays the animation chosen for a device when it connects", async () => {
+  const device = await openDevices();
+  await pressButton("Family car, No animation");
+  await pressByRole("radio", "Car");
+
+  await performAction(() => device.phone.bluetooth.connectDevice("02:00:00:00:00:02"));
+
+  expect(listPlayedAnimations(device)).toEqual(["car"]);
+});
+
+it("removes the alert of a device that is no longer paired", async () => {
+  const device = await openDevices({
+    preparePhone: (phone) => (phone.bluetooth.pairedDevices = []),
+  });
+
+  await pressButton("Earbuds, No longer paired");
+  await pressByRole("radio", "None");
+
+  expect(device.engine.store.get(deviceAlertsAtom)).toEqual([]);
+});
+
+it("names the default animation when the drawing cannot be read", async () => {
+  await openDevices({ deviceAlerts: [{ ...EARBUDS_ALERT, animationId: createDrawing().id }] });
+
+  expect(screen.getByRole("button", { name: "Earbuds, Ripple" })).toBeOnTheScreen();
+});
+
+it("tests a device's animation", async () => {
+  const device = await openDevices();
+
+  await pressButton("Test Earbuds");
+
+  expect(listPlayedAnimations(device)).toEqual(["headphones"]);
+});
+
+it("plays a connect on screen in preview mode", async () => {
+  const { phone } = await openDevices({ model: "other" });
+
+  await performAction(() => phone.bluetooth.connectDevice(EARBUDS_ALERT.bluetoothAddress));
+
+  expect(screen.getByText("Earbuds connected")).toBeOnTheScreen();
+});
+
+it("notices on return to the app that Bluetooth is off", async () => {
+  const { phone } = await openDevices();
+  phone.bluetooth.isEnabled = false;
+
+  await performAction(() => phone.appVisibility.reopenApp());
+
+  expect(screen.getByText("Bluetooth is off")).toBeOnTheScreen();
+});
+
+it("leads to the Bluetooth settings when nothing is paired", async () => {
+  const device = await openDevices({
+    deviceAlerts: [],
+    preparePhone: (phone) => (phone.bluetooth.pairedDevices = []),
+  });
+
+  await pressButton("Open Bluetooth settings");
+
+  expect(screen.getByText("Nothing paired yet")).toBeOnTheScreen();
+  expect(device.screens.openedSettings).toEqual(["bluetooth"]);
+});
+
+it("shows the loading state while it retries a failed read", async () => {
+  const device = await openDevices({
+    preparePhone: (phone) => (phone.bluetooth.responseMode = "failing"),
+  });
+  device.phone.bluetooth.responseMode = "slow";
+
+  await pressButton("Try again");
+
+  expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
+});
