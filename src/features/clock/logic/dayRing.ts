@@ -15,14 +15,14 @@ const DAYLIGHT_LEVEL = 9;
 const NIGHT_LEVEL = 2;
 
 const [SUN, MOON] = parseSpriteSheet(`
-  20202 .300.
+  20202 .320.
   03330 33000
-  23332 33200
-  03330 33333
-  20202 .333.
+  23332 33102
+  03330 23333
+  20202 .233.
 `);
 const MARKER_RADIUS = 2;
-const MARKER_ORBIT_RADIUS: Record<MatrixSize, number> = { 25: 9.6, 13: 2.2 };
+const MARKER_ORBIT_RADIUS: Record<MatrixSize, number> = { 25: 9.8, 13: 2.2 };
 
 const TEXT_HEIGHT = 5;
 /** Centres the time between the marker and the far side of the ring. */
@@ -36,16 +36,19 @@ interface RingLeds {
 
 function listRingLeds(size: MatrixSize): RingLeds {
   const center = getCenter(size);
-  const ring: RingLeds = { pixelIndices: [], dayFractions: [] };
+  const leds: { pixelIndex: number; dayFraction: number }[] = [];
   for (const pixelIndex of LED_INDICES[size]) {
     const deltaX = (pixelIndex % size) - center.x;
     const deltaY = Math.floor(pixelIndex / size) - center.y;
     if (Math.hypot(deltaX, deltaY) <= size / 2 - 1) continue;
 
-    ring.pixelIndices.push(pixelIndex);
-    ring.dayFractions.push((0.5 + Math.atan2(deltaX, -deltaY) / (2 * Math.PI)) % 1);
+    leds.push({ pixelIndex, dayFraction: (0.5 + Math.atan2(deltaX, -deltaY) / (2 * Math.PI)) % 1 });
   }
-  return ring;
+  leds.sort((first, second) => first.dayFraction - second.dayFraction);
+  return {
+    pixelIndices: leds.map((led) => led.pixelIndex),
+    dayFractions: leds.map((led) => led.dayFraction),
+  };
 }
 
 const RING_LEDS: Record<MatrixSize, RingLeds> = { 25: listRingLeds(25), 13: listRingLeds(13) };

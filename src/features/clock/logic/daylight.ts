@@ -11,6 +11,7 @@ import { getTimesOfDayMs } from "./wallClock";
 const SUNRISE_ALTITUDE_DEGREES = -0.833 + 0.484;
 const GOLDEN_HOUR_ALTITUDE_DEGREES = 6;
 const TWILIGHT_ALTITUDE_DEGREES = -8;
+const MAX_ALTITUDE_DEGREES_PER_MS = 360 / millisecondsInDay;
 
 export const SUN_EVENT_NAMES = ["sunrise", "sunset"] as const;
 export type SunEventName = (typeof SUN_EVENT_NAMES)[number];
@@ -27,24 +28,40 @@ function getSunAltitude(timeMs: number, { lat, lon }: Coordinates): number {
   return getPosition(new Date(timeMs), lat, lon).altitude;
 }
 
-/** Uses the sun's altitude at that instant, so no date, time zone or latitude is a special case. */
-export function isDaylight(timeMs: number, location: Coordinates): boolean {
-  return getSunAltitude(timeMs, location) > SUNRISE_ALTITUDE_DEGREES;
+function isSunUp(altitude: number): boolean {
+  return altitude > SUNRISE_ALTITUDE_DEGREES;
 }
 
-/** Returns `isDaylight` at each wall-clock fraction of the local date of `timeMs`. */
+/** Uses the sun's altitude at that instant, so no date, time zone or latitude is a special case. */
+export function isDaylight(timeMs: number, location: Coordinates): boolean {
+  return isSunUp(getSunAltitude(timeMs, location));
+}
+
+/**
+ * Returns `isDaylight` at each wall-clock fraction of the local date of `timeMs`. A result is reused
+ * until the sun could have reached the horizon, so ascending `dayFractions` are fastest.
+ */
 export function sampleDaylight(
   timeMs: number,
   location: Coordinates,
   dayFractions: readonly number[],
 ): boolean[] {
-  return getTimesOfDayMs(timeMs, dayFractions).map((sampleMs) => isDaylight(sampleMs, location));
+  let altitude = 0;
+  let computedAtMs = -Infinity;
+  return getTimesOfDayMs(timeMs, dayFractions).map((sampleMs) => {
+    const maxAltitudeChange = Math.abs(sampleMs - computedAtMs) * MAX_ALTITUDE_DEGREES_PER_MS;
+    if (maxAltitudeChange >= Math.abs(altitude - SUNRISE_ALTITUDE_DEGREES)) {
+      altitude = getSunAltitude(sampleMs, location);
+      computedAtMs = sampleMs;
+    }
+    return isSunUp(altitude);
+  });
 }
 
 export function getSkyPhase(timeMs: number, location: Coordinates): SkyPhase {
   const altitude = getSunAltitude(timeMs, location);
   if (altitude > GOLDEN_HOUR_ALTITUDE_DEGREES) return "day";
-  if (altitude > SUNRISE_ALTITUDE_DEGREES) return "goldenHour";
+  if (isSunUp(altitude)) return "goldenHour";
   return altitude > TWILIGHT_ALTITUDE_DEGREES ? "twilight" : "night";
 }
 

@@ -1,3 +1,5 @@
+import fc from "fast-check";
+
 import {
   findNextSunEvent,
   getSkyPhase,
@@ -127,6 +129,26 @@ describe("sampleDaylight", () => {
       expect([samples.indexOf(true), samples.lastIndexOf(true)]).toEqual(expectedHours);
     },
   );
+
+  it("equals isDaylight at every sample, for any location and date", () => {
+    const minutes = Array.from({ length: 96 }, (_, index) => index * 15);
+    const dayFractions = minutes.map((minute) => minute / 1440);
+    const locations = fc.record({
+      lat: fc.integer({ min: -90, max: 90 }),
+      lon: fc.integer({ min: -180, max: 180 }),
+    });
+
+    fc.assert(
+      fc.property(locations, fc.integer({ min: 1, max: 365 }), (location, dayOfYear) => {
+        const midnightMs = Date.UTC(2026, 0, dayOfYear);
+
+        expect(sampleDaylight(midnightMs, location, dayFractions)).toEqual(
+          minutes.map((minute) => isDaylight(midnightMs + minute * MINUTE_MS, location)),
+        );
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
 });
 
 describe("getSolarDay", () => {
