@@ -65,7 +65,7 @@ export function ToyScreenLayout({
     <ScrollScreen title={name} actions={<ToySwitch toy={toy} />} footer={sendButton}>
       <View style={styles.header}>
         {renderPreviewFrame ? renderPreviewFrame(preview, diameter) : preview}
-        <View>
+        <View style={styles.statusGroup}>
           <Text variant="titleMedium" style={styles.status}>
             {status}
           </Text>
@@ -80,5 +80,6 @@ export function ToyScreenLayout({
 
 const styles = StyleSheet.create({
   header: { alignItems: "center", gap: spacing.md, marginBottom: spacing.xs },
+  statusGroup: { alignSelf: "stretch" },
   status: { textAlign: "center", fontVariant: ["tabular-nums"] },
 });
