@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { HelperText, TextInput, type TextInputProps, useTheme } from "react-native-paper";
 
@@ -11,13 +12,30 @@ interface TextFieldProps extends Omit<
   /** Shown below the field, in place of `helperText`. */
   errorText?: string;
   helperText?: string;
+  /** Use this in a dialog: its portal delivers `value` one commit late, which moves the caret. */
+  defaultValue?: string;
 }
 
 /** An outlined text input for a card or a dialog, with its message beside it. */
-export function TextField({ label, errorText, helperText, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  errorText,
+  helperText,
+  defaultValue = "",
+  value,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps) {
   const { colors } = useTheme();
+  const [typedText, setTypedText] = useState(defaultValue);
   const hasError = errorText !== undefined;
   const message = errorText ?? helperText;
+
+  function changeText(text: string) {
+    setTypedText(text);
+    onChangeText?.(text);
+  }
+
   return (
     <View>
       <TextInput
@@ -27,6 +45,8 @@ export function TextField({ label, errorText, helperText, ...inputProps }: TextF
         error={hasError}
         outlineStyle={styles.outline}
         style={{ backgroundColor: colors.surface }}
+        value={value ?? typedText}
+        onChangeText={changeText}
         {...inputProps}
       />
       {message !== undefined && (

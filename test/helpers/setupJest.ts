@@ -5,10 +5,13 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
-// The progress ring library logs this deprecation on each render.
+/** Reanimated's notices about how the progress ring and the sortable list libraries call it. */
+const LIBRARY_WARNING_PATTERN =
+  /createAnimatedPropAdapter|Dependencies should only be used on the web/;
+
 const printWarning = console.warn;
 console.warn = (...parts) => {
-  if (!String(parts[0]).includes("createAnimatedPropAdapter")) printWarning(...parts);
+  if (!LIBRARY_WARNING_PATTERN.test(String(parts[0]))) printWarning(...parts);
 };
 
 beforeEach(() => {

@@ -52,7 +52,6 @@ export function DrawingNameDialog({
         autoFocus
         selectTextOnFocus
         label={t("common.drawingName.label")}
-        // A portal delivers `value` one commit late, which moves the caret on Android.
         defaultValue={initialName}
         errorText={
           name === undefined
