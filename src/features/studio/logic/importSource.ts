@@ -22,8 +22,8 @@ const FILE_SIGNATURES: { type: ImportSource["type"]; pattern: RegExp }[] = [
   { type: "still", pattern: /^\x89PNG/ },
   { type: "still", pattern: /^\xFF\xD8\xFF/ }, // JPEG
   { type: "still", pattern: /^RIFF[\s\S]{4}WEBP/ },
-  // An optional byte-order mark, then JSON, a number or only white space.
-  { type: "drawing", pattern: /^(\xEF\xBB\xBF)?\s*([{\d-]|$)/ },
+  // An optional byte-order mark, then JSON, a number (which may be quoted) or only white space.
+  { type: "drawing", pattern: /^(\xEF\xBB\xBF)?\s*([{"\d-]|$)/ },
 ];
 
 function detectFileType(header: Uint8Array): ImportSource["type"] {

@@ -26,10 +26,11 @@ export function DeleteDrawingDialog({ drawing: { id, name }, onClose }: DrawingA
     <ConfirmDialog
       isDestructive
       title={t("studio.delete.title", { name })}
-      message={t("studio.delete.message", {
-        count: referenceLines.length,
-        references: referenceLines.join("\n"),
-      })}
+      message={
+        referenceLines.length > 0
+          ? t("studio.delete.inUse", { references: referenceLines.join("\n") })
+          : t("studio.delete.message")
+      }
       confirmLabel={t("common.delete")}
       onConfirm={confirmDeletion}
       onCancel={onClose}

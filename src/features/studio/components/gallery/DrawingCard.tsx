@@ -10,7 +10,7 @@ import { SecondaryText } from "../../../../components/SecondaryText";
 import { renderPosterFrame } from "../../../../core/matrix/drawingFrames";
 import { useAppNavigation } from "../../../../hooks/useAppNavigation";
 import type { StoredDrawing } from "../../../../models/Drawing";
-import { MIN_TOUCH_TARGET, spacing } from "../../../../theme/spacing";
+import { spacing } from "../../../../theme/spacing";
 import { useDrawingSummary } from "../../hooks/useDrawingSummary";
 
 interface DrawingCardProps {
@@ -41,8 +41,12 @@ export const DrawingCard = memo(({ drawing, width, onOpenMenu }: DrawingCardProp
             <Text variant="titleMedium" numberOfLines={2}>
               {drawing.name}
             </Text>
-            <SecondaryText>{summary}</SecondaryText>
-            {attribution !== null && <SecondaryText numberOfLines={1}>{attribution}</SecondaryText>}
+            <SecondaryText style={styles.caption}>{summary}</SecondaryText>
+            {attribution !== null && (
+              <SecondaryText numberOfLines={1} style={styles.caption}>
+                {attribution}
+              </SecondaryText>
+            )}
           </View>
         </View>
       </TouchableRipple>
@@ -61,6 +65,7 @@ export const DrawingCard = memo(({ drawing, width, onOpenMenu }: DrawingCardProp
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
   content: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md },
-  text: { paddingRight: MIN_TOUCH_TARGET / 2 - spacing.xs },
+  text: { paddingRight: spacing.lg },
+  caption: { fontSize: 13 },
   menuButton: { position: "absolute", right: 0, bottom: spacing.sm },
 });

@@ -5,7 +5,6 @@ import { useGridLayout } from "../../../../hooks/useGridLayout";
 import type { StoredDrawing } from "../../../../models/Drawing";
 import { spacing } from "../../../../theme/spacing";
 import { DraftNotice } from "../editor/DraftNotice";
-import { ImportHint } from "../import/ImportHint";
 import { DrawingActions } from "./DrawingActions";
 import { DrawingCard } from "./DrawingCard";
 import { NEW_DRAWING_BUTTONS_HEIGHT } from "./NewDrawingButtons";
@@ -34,7 +33,6 @@ export function DrawingGrid({ drawings }: { drawings: StoredDrawing[] }) {
         contentContainerStyle={styles.list}
         columnWrapperStyle={styles.row}
         ListHeaderComponent={DraftNotice}
-        ListFooterComponent={ImportHint}
         renderItem={({ item }) => (
           <DrawingCard drawing={item} width={tileWidth} onOpenMenu={setSelectedDrawing} />
         )}

@@ -23,7 +23,9 @@ export function GalleryContent() {
   if (status === "loaded" && drawings.length > 0) return <DrawingGrid drawings={drawings} />;
   return (
     <View style={styles.container}>
-      <DraftNotice />
+      <View style={styles.margins}>
+        <DraftNotice />
+      </View>
       {status === "failed" ? (
         <EmptyState
           illustration={illustration}
@@ -38,11 +40,12 @@ export function GalleryContent() {
           message={t("studio.empty.message")}
         />
       )}
-      {status === "loaded" && <ImportHint />}
+      <View style={styles.margins}>{status === "loaded" && <ImportHint />}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, paddingHorizontal: spacing.lg, paddingBottom: NEW_DRAWING_BUTTONS_HEIGHT },
+  container: { flex: 1, paddingBottom: NEW_DRAWING_BUTTONS_HEIGHT },
+  margins: { paddingHorizontal: spacing.lg },
 });

@@ -42,15 +42,15 @@ export async function decodeGif(
     const savedPixels = info.disposal === DISPOSAL_RESTORE_PREVIOUS ? canvas.pixels.slice() : null;
     reader.decodeAndBlitFrameRGBA(index, canvas.pixels);
 
-    const nextFrame = frames[imageFrames.length];
-    if (nextFrame.index === index) {
-      imageFrames.push({ image: reduceImage(canvas), durationMs: nextFrame.durationMs });
-    }
+    const { index: selectedIndex, durationMs } = frames[imageFrames.length];
+    const isSelected = index === selectedIndex;
+    if (isSelected) imageFrames.push({ image: reduceImage(canvas), durationMs });
 
     if (savedPixels) canvas.pixels = savedPixels;
     if (info.disposal === DISPOSAL_RESTORE_BACKGROUND) clearRectangle(canvas, info);
 
-    unreportedPixelCount += canvas.width * canvas.height + FRAME_OVERHEAD_PIXELS;
+    const processedArea = isSelected || savedPixels ? canvas : info;
+    unreportedPixelCount += processedArea.width * processedArea.height + FRAME_OVERHEAD_PIXELS;
     if (unreportedPixelCount >= PIXELS_PER_REPORT) {
       unreportedPixelCount = 0;
       await reportProgress((index + 1) / frameCount);

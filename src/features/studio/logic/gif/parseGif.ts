@@ -49,6 +49,11 @@ function hasTrailer(bytes: Uint8Array, lastFrame: GifFrameInfo): boolean {
   );
 }
 
+function countMegapixels(rectangles: { width: number; height: number }[]): number {
+  const pixelCount = rectangles.reduce((total, { width, height }) => total + width * height, 0);
+  return pixelCount / PIXELS_PER_MEGAPIXEL;
+}
+
 /** Checks the structure and the limits of a GIF without decoding any pixel. */
 export function parseGif(bytes: Uint8Array): ParsedGif {
   const reader = createReader(bytes);
@@ -57,13 +62,12 @@ export function parseGif(bytes: Uint8Array): ParsedGif {
     throw new DrawingFileError("invalidImage", `The GIF is truncated after ${frameCount} frames`);
   }
 
-  const megapixels = (reader.width * reader.height) / PIXELS_PER_MEGAPIXEL;
-  checkLimit("gifFrameTooLarge", megapixels, MAX_GIF_FRAME_MEGAPIXELS, "megapixels per frame");
   checkLimit("gifTooManyFrames", frameCount, MAX_GIF_FRAME_COUNT, "frames");
-  checkLimit("gifTooManyPixels", megapixels * frameCount, MAX_GIF_TOTAL_MEGAPIXELS, "megapixels");
+  const frameInfos = Array.from({ length: frameCount }, (_, index) => reader.frameInfo(index));
+  checkLimit("gifFrameTooLarge", countMegapixels([reader]), MAX_GIF_FRAME_MEGAPIXELS, "MP a frame");
+  checkLimit("gifTooManyPixels", countMegapixels(frameInfos), MAX_GIF_TOTAL_MEGAPIXELS, "MP");
 
-  const frames = Array.from({ length: frameCount }, (_, index) => {
-    const info = reader.frameInfo(index);
+  const frames = frameInfos.map((info, index) => {
     if (!isValidFrame(info, reader)) {
       throw new DrawingFileError("invalidImage", `Frame ${index} has invalid bounds or no palette`);
     }
