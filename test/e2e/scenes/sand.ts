@@ -17,6 +17,12 @@ async function submitDuration(preview: Preview, text: string) {
 
 export const scenes: Scene[] = [
   ...createDeviceScenes({ name: "sand-running", openScene: startTimer }),
+  {
+    name: "sand-no-sensor",
+    device: "preview",
+    hasAccelerometer: false,
+    openScene: (preview) => preview.pressRow("Sand"),
+  },
   { name: "sand-ready", openScene: (preview) => preview.pressRow("Sand") },
   {
     name: "sand-on-side",

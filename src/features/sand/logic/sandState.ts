@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
+import { millisecondsInMinute } from "date-fns/constants";
 import { z } from "zod";
 
 import { isShallowEqual } from "../../../core/isShallowEqual";
@@ -29,7 +29,7 @@ export const INITIAL_SAND_STATE: SandState = {
 };
 
 export function getDurationMs({ toyConfigs }: ModuleContext): number {
-  return minutesToMilliseconds(toyConfigs.sand.settings.durationMin);
+  return toyConfigs.sand.settings.durationMin * millisecondsInMinute;
 }
 
 /** Retains the state object when `patch` changes nothing, and ends the alarm on leaving "done". */

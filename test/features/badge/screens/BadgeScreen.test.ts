@@ -25,7 +25,7 @@ it("selects the next badge with its chip", async () => {
 
   await pressButton("Next badge");
 
-  expect(screen.getByRole("radio", { name: "Back in 5 minutes" })).toBeChecked();
+  expect(screen.getByRole("radio", { name: "Back in 5 min" })).toBeChecked();
 });
 
 it("selects a custom badge", async () => {
