@@ -10,11 +10,12 @@ import { MAX_PET_NAME_LENGTH, petNameSchema } from "../../../models/toys/PetSett
 export function PetNameField() {
   const { t } = useTranslation();
   const [{ name }, updateSettings] = useToySettings("pet");
-  const [text, setText] = useState(name);
+  const [typedText, setTypedText] = useState<string | null>(null);
   const [nameBeforeEdit, setNameBeforeEdit] = useState(name);
+  const text = typedText ?? name;
 
   function changeText(nextText: string) {
-    setText(nextText);
+    setTypedText(nextText);
     // Backspacing to an empty field passes through one letter, which must not remain as the name.
     const nextName =
       nextText.trim() === "" ? nameBeforeEdit : petNameSchema.safeParse(nextText).data;

@@ -1,19 +1,22 @@
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
-import { en, registerTranslation, TimePicker } from "react-native-paper-dates";
+import { StyleSheet } from "react-native";
 
 import { uses24HourClockAtom } from "../../../atoms/deviceAtoms";
 import { AppDialog } from "../../../components/AppDialog";
 import { IconAction } from "../../../components/IconAction";
 import { PillButton } from "../../../components/PillButton";
-import type { TimeOfDay } from "../logic/timeOfDay";
+import { TextField } from "../../../components/TextField";
+import {
+  formatSleepTime,
+  parseTypedTime,
+  serializeTimeOfDay,
+  type TimeOfDay,
+} from "../logic/timeOfDay";
+import { TimeDial } from "./TimeDial";
 
-registerTranslation("en", en);
-
-/** Two digits of this size fit the picker's fixed-size fields at 130% font scale. */
-const INPUT_FONT_SIZE = 44;
+const EXAMPLE_TIME = "21:30";
 
 interface TimePickerDialogProps {
   title: string;
@@ -22,7 +25,7 @@ interface TimePickerDialogProps {
   onCancel: () => void;
 }
 
-/** The library's own modal has a shadow and 40 dp buttons, so its picker is placed in `AppDialog`. */
+/** A dial or a text field. The library's own keyboard mode cannot clear its 12-hour field. */
 export function TimePickerDialog({
   title,
   initialTime,
@@ -31,13 +34,24 @@ export function TimePickerDialog({
 }: TimePickerDialogProps) {
   const { t } = useTranslation();
   const uses24HourClock = useAtomValue(uses24HourClockAtom);
-  const [time, setTime] = useState(initialTime);
-  const [focusedField, setFocusedField] = useState<keyof TimeOfDay>("hours");
-  const [isTyping, setIsTyping] = useState(false);
+  const [dialTime, setDialTime] = useState(initialTime);
+  const [typedText, setTypedText] = useState<string | null>(null);
 
-  function toggleInputType() {
-    Keyboard.dismiss();
-    setIsTyping(!isTyping);
+  const isTyping = typedText !== null;
+  const time = isTyping ? parseTypedTime(typedText, uses24HourClock) : dialTime;
+  const example = formatSleepTime(EXAMPLE_TIME, uses24HourClock);
+
+  function showDial() {
+    setDialTime(time ?? dialTime);
+    setTypedText(null);
+  }
+
+  function showTextField() {
+    setTypedText(formatSleepTime(serializeTimeOfDay(dialTime), uses24HourClock));
+  }
+
+  function confirmTime() {
+    if (time) onConfirm(time);
   }
 
   return (
@@ -50,30 +64,27 @@ export function TimePickerDialog({
             icon={isTyping ? "clock-outline" : "keyboard-outline"}
             label={isTyping ? t("pet.sleep.useDial") : t("pet.sleep.useKeyboard")}
             style={styles.inputTypeToggle}
-            onPress={toggleInputType}
+            onPress={isTyping ? showDial : showTextField}
           />
           <PillButton mode="text" label={t("common.cancel")} onPress={onCancel} />
-          <PillButton mode="text" label={t("common.save")} onPress={() => onConfirm(time)} />
+          <PillButton mode="text" label={t("common.save")} disabled={!time} onPress={confirmTime} />
         </>
       }
     >
-      <TimePicker
-        // The picker derives its AM/PM switch from `hours` only on mount, and typing can change it.
-        key={!uses24HourClock && time.hours >= 12 ? "pm" : "am"}
-        locale="en"
-        use24HourClock={uses24HourClock}
-        inputType={isTyping ? "keyboard" : "picker"}
-        inputFontSize={INPUT_FONT_SIZE}
-        focused={focusedField}
-        hours={time.hours}
-        minutes={time.minutes}
-        onFocusInput={setFocusedField}
-        onChange={({ hours, minutes, focused = focusedField }) => {
-          // The picker passes on a typed "24", and a fraction such as ".5".
-          setTime({ hours: Math.floor(hours) % 24, minutes: Math.floor(minutes) });
-          setFocusedField(focused);
-        }}
-      />
+      {isTyping ? (
+        <TextField
+          autoFocus
+          selectTextOnFocus
+          autoCorrect={false}
+          label={t("pet.sleep.time")}
+          value={typedText}
+          errorText={time ? undefined : t("pet.sleep.invalidTime", { example })}
+          onChangeText={setTypedText}
+          onSubmitEditing={confirmTime}
+        />
+      ) : (
+        <TimeDial time={dialTime} onChange={setDialTime} />
+      )}
     </AppDialog>
   );
 }

@@ -4,7 +4,7 @@ import { IDLE_PEEKABOO, type PeekabooState } from "./peekaboo";
 import type { ReactionName } from "./petFrames";
 
 export const storedPetStateSchema = z.object({
-  /** null until the app has been opened or the toy bound. */
+  /** null on a fresh install, until the inactivity timeout starts. */
   lastInteractionAtMs: z.number().nullable(),
 });
 

@@ -5,10 +5,31 @@ export interface TimeOfDay {
   minutes: number;
 }
 
+const TYPED_TIME_PATTERN = /^(\d{1,2})(?:[:.,h]?([0-5]\d))?(?:([ap])\.?m?\.?)?$/;
+
 /** Parses "HH:mm". */
 export function parseTimeOfDay(text: string): TimeOfDay {
   const [hours, minutes] = text.split(":").map(Number);
   return { hours, minutes };
+}
+
+/**
+ * Parses forms such as "21:30", "21.30", "2130", "7" and "9:30 pm". Returns null for other text,
+ * and for an hour that is ambiguous on a 12-hour clock.
+ */
+export function parseTypedTime(text: string, uses24HourClock: boolean): TimeOfDay | null {
+  const match = TYPED_TIME_PATTERN.exec(text.replace(/\s/g, "").toLowerCase());
+  if (!match) return null;
+
+  const [, hourDigits, minuteDigits = "0", period] = match;
+  const hours = Number(hourDigits);
+  const minutes = Number(minuteDigits);
+  const is12HourValue = hours >= 1 && hours <= 12;
+  if (period) {
+    return is12HourValue ? { hours: (hours % 12) + (period === "p" ? 12 : 0), minutes } : null;
+  }
+  const isAmbiguous = is12HourValue && !uses24HourClock;
+  return hours > 24 || isAmbiguous ? null : { hours: hours % 24, minutes };
 }
 
 /** Returns "HH:mm". */

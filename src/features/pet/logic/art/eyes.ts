@@ -56,7 +56,7 @@ export const SMALL_EYES: EyeSet = {
   `),
   bored: parseSpriteSheet(`
     33 33
-    .3 .3
+    3. .3
   `),
   squint: parseSpriteSheet(`
     .. ..
