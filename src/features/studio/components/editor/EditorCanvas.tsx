@@ -44,6 +44,7 @@ export function EditorCanvas() {
       <GestureDetector gesture={gesture}>
         <View
           accessible
+          collapsable={false}
           role="img"
           aria-label={isPlaying ? t("editor.canvas.playing") : t("editor.canvas.label", { size })}
           style={styles.canvas}

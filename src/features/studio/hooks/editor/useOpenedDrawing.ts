@@ -62,8 +62,8 @@ export function useOpenedDrawing(params: EditorParams): OpenedDrawing | null {
   const openRoute = useSetAtom(openRouteAtom);
   const [openedDrawing, setOpenedDrawing] = useState<OpenedDrawing | null>(null);
 
-  const loadDrawing = useEffectEvent(async (routeParams: EditorParams) => {
-    const result = await openRoute(routeParams, t("editor.defaultName"));
+  const loadDrawing = useEffectEvent(async () => {
+    const result = await openRoute(params, t("editor.defaultName"));
     setOpenedDrawing(result);
     if (!result) {
       showSnackbar(t("editor.notFound"));
@@ -73,9 +73,11 @@ export function useOpenedDrawing(params: EditorParams): OpenedDrawing | null {
     }
   });
 
+  // A double tap navigates twice, with `params` that are equal but not identical.
+  const paramsKey = JSON.stringify(params);
   useEffect(() => {
-    loadDrawing(params);
-  }, [params]);
+    loadDrawing();
+  }, [paramsKey]);
 
   return openedDrawing;
 }
