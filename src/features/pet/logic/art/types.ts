@@ -11,7 +11,7 @@ export interface PlacedSheet {
 /** Drawn in front of the pet, unaffected by its offsets and brightness. */
 export type Overlay = Record<MatrixSize, PlacedSheet>;
 
-export type Expression = "closed" | "asleep" | "happy" | "bored" | "squint" | "dizzy" | "wide";
+type Expression = "closed" | "asleep" | "happy" | "bored" | "squint" | "dizzy" | "wide";
 
 /** The left and the right eye of each expression. */
 export type EyeSet = Record<Expression, readonly Sprite[]>;
