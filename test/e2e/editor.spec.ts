@@ -96,7 +96,7 @@ test("reorders a frame by dragging it", async ({ page, preview }) => {
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 20 });
   await page.mouse.up();
 
-  await expect(preview.getText("Frame 1 of 3")).toBeVisible();
+  await expect(editor.getThumbnail(1)).toBeChecked();
   expect(await editor.readFullCells()).toBe("5,6");
 });
 

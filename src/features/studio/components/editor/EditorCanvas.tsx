@@ -56,7 +56,7 @@ export function EditorCanvas() {
           )}
         </View>
       </GestureDetector>
-      <View style={[styles.preview, { borderColor: colors.background }]}>
+      <View style={[styles.preview, { borderColor: colors.outlineVariant }]}>
         <MatrixDisc size={size} diameter={previewDiameter}>
           <ShadePaths paths={paths} />
         </MatrixDisc>

@@ -44,7 +44,6 @@ export function TextDialog() {
         </>
       }
     >
-      {/* Uncontrolled: a value that arrives through the dialog's portal lags and moves the caret. */}
       <TextField
         autoFocus
         autoCapitalize="characters"

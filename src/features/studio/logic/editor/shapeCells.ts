@@ -14,15 +14,19 @@ export function listLineCells(start: Point, end: Point): Point[] {
   return cells;
 }
 
-/** Returns the outline around `center` whose radius is the rounded distance to `edge`. Cells can repeat. */
+/** Returns the outline around `center` that passes nearest to `edge`. Cells can repeat. */
 export function listCircleCells(center: Point, edge: Point): Point[] {
   const { x, y } = center;
   const radius = Math.round(Math.hypot(edge.x - x, edge.y - y));
+  // The same rule as the mask's, so that the largest circle follows the rim of the matrix.
+  const getMajor = (minor: number) => Math.floor(Math.sqrt((radius + 0.5) ** 2 - minor ** 2));
+
   const cells: Point[] = [];
   for (let minor = 0; minor <= radius; minor++) {
-    const major = Math.round(Math.sqrt(radius * radius - minor * minor));
-    if (minor > major) break;
+    // The octant ends once it touches its reflection; a further cell would thicken the diagonal.
+    if (minor > 0 && minor >= getMajor(minor - 1)) break;
 
+    const major = getMajor(minor);
     for (const sign of [-1, 1]) {
       cells.push(
         { x: x + sign * major, y: y - minor },

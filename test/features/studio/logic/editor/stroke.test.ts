@@ -79,6 +79,18 @@ describe("circle", () => {
     expect(formatVisibleCells(applyStroke(createState({ tool: "circle" }), "6,6"))).toBe("6,6");
   });
 
+  it("follows the rim of the matrix at the largest radius", () => {
+    const state = applyStroke(createState({ tool: "circle" }), "6,6 12,6");
+
+    expect(formatRows(getVisiblePixels(state)).slice(0, 5)).toEqual([
+      "....33333....",
+      "..33.....33..",
+      ".3.........3.",
+      ".3.........3.",
+      "3...........3",
+    ]);
+  });
+
   it.each([1, 2, 3, 4, 5])("contains a fill at radius %i", (radius) => {
     const state = applyStroke(createState({ tool: "circle" }), `6,6 ${6 + radius},6`);
 
