@@ -45,7 +45,7 @@ jobs:
             "https://raw.githubusercontent.com/$GLYPH_REPOSITORY/$GLYPH_COMMIT/$GLYPH_FILE_NAME"
           echo "$GLYPH_SHA256  $library_path" | sha256sum --check
 
-      # A pull request, or a repository without the secret, builds an unsigned APK.
+      # A pull request, or a repository without the secret, signs with the runner's temporary debug key.
       - name: Decode the release keystore
         if: github.event_name != 'pull_request'
         env:
