@@ -41,7 +41,7 @@ export function createLandscapePng(width = 640, height = 480) {
   return PNG.sync.write(Object.assign(new PNG({ width, height }), { data: Buffer.from(pixels) }));
 }
 
-export interface TestGifFrame extends FrameOptions {
+interface TestGifFrame extends FrameOptions {
   /** Indices into a palette of four greys, from black to white. */
   pixels: number[];
   left?: number;

@@ -62,9 +62,23 @@ function failStorageReads(preview: Preview) {
   });
 }
 
+function suspendKeyListing(preview: Preview) {
+  return preview.app.locator("body").evaluate(() => {
+    IDBObjectStore.prototype.getAllKeys = () => new Promise(() => undefined) as never;
+  });
+}
+
 export const scenes: Scene[] = [
   createGalleryScene({ name: "gallery-empty", hasSampleData: false }),
   createGalleryScene({ name: "gallery-filled" }),
+  {
+    name: "gallery-loading",
+    async openScene(preview) {
+      await suspendKeyListing(preview);
+      await preview.pressRow("Studio");
+      await preview.app.getByLabel("Loading").waitFor();
+    },
+  },
   {
     name: "gallery-read-error",
     async openScene(preview) {

@@ -9,7 +9,7 @@ const MAX_BLACK_LUMA = 24;
 const MIN_TRANSPARENT_FRACTION = 0.05;
 const MIN_WHITE_FRACTION = 0.25;
 
-export interface ImageAnalysis {
+interface ImageAnalysis {
   hasTransparentBackground: boolean;
   /** True for art on white, and for black art on a transparent background. */
   needsInversion: boolean;
