@@ -20,6 +20,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "captureScreenshots.ts", use: { deviceScaleFactor: 2 } },
+    { name: "profile", testMatch: "profileScreens.ts", workers: 1 },
   ],
   webServer: {
     command: "npm run dev",

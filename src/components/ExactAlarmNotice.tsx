@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { usePermissions } from "../hooks/usePermissions";
 import { Notice } from "./Notice";
 
-/** Offers exact alarms, without which Doze can delay an alarm by minutes. Hidden once granted. */
+/** Offers exact alarms, without which Android can delay an alarm by an hour. Hidden once granted. */
 export function ExactAlarmNotice({ message }: { message: string }) {
   const { t } = useTranslation();
   const { status, requestPermissions } = usePermissions(["exactAlarm"]);

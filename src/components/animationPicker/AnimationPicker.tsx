@@ -73,7 +73,7 @@ export function AnimationPicker({
       <SectionList
         sections={hasBuiltInAnimations ? sections : sections.slice(1)}
         keyExtractor={(ids) => ids.join()}
-        initialNumToRender={8}
+        initialNumToRender={10}
         windowSize={3}
         contentContainerStyle={styles.list}
         renderSectionHeader={({ section }) => (

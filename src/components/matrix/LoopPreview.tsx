@@ -5,7 +5,6 @@ import { createLoopClip } from "../../core/matrix/clip";
 import { encodeClip } from "../../core/matrix/encodeClip";
 import { getMatrixSize } from "../../core/matrix/mask";
 import type { EncodedClip, MatrixFrame } from "../../models/Matrix";
-import { LIT_LEVELS } from "./levelPaths";
 import type { DiscProps } from "./MatrixDisc";
 import { MatrixStill } from "./MatrixStill";
 import { MatrixView } from "./MatrixView";
@@ -19,22 +18,8 @@ interface LoopPreviewProps extends DiscProps {
 
 function AnimatedLoop({ frames, ...discProps }: LoopPreviewProps) {
   const encodedClip = useMemo(() => encodeClip(createLoopClip(frames, Date.now())), [frames]);
-  const levels = useMemo(
-    () =>
-      LIT_LEVELS.filter((level) =>
-        encodedClip.frames.some((digits) => digits.includes(level.toString(16))),
-      ),
-    [encodedClip],
-  );
   const clip = useDerivedValue<EncodedClip | null>(() => encodedClip);
-  return (
-    <MatrixView
-      clip={clip}
-      levels={levels}
-      size={getMatrixSize(frames[0].levels.length)}
-      {...discProps}
-    />
-  );
+  return <MatrixView clip={clip} size={getMatrixSize(frames[0].levels.length)} {...discProps} />;
 }
 
 /** Loops fixed frames, from the first. */

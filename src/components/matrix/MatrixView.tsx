@@ -11,42 +11,63 @@ import { buildLevelPaths, LED_STROKE, LEVEL_COLORS, LIT_LEVELS } from "./levelPa
 import { type DiscProps, MatrixDisc } from "./MatrixDisc";
 import { useCurrentFrame } from "./useCurrentFrame";
 
-/** A preview below this diameter, in dp, runs at 12 fps. */
+/** Below this diameter, in dp, a preview runs at 12 fps and merges neighbouring levels. */
 const SMALL_DIAMETER = 120;
-const SMALL_FRAME_INTERVAL_MS = 1000 / 12;
+
+/** Each entry of `levelRanges` costs one animated SVG path, which is drawn at `level`. */
+const FULL_QUALITY = {
+  frameIntervalMs: 1,
+  levelRanges: LIT_LEVELS.map((level) => ({ level, minLevel: level, maxLevel: level })),
+};
+
+const SMALL_QUALITY = {
+  frameIntervalMs: 1000 / 12,
+  levelRanges: [
+    { level: 2, minLevel: 1, maxLevel: 3 },
+    { level: 5, minLevel: 4, maxLevel: 7 },
+    { level: 10, minLevel: 8, maxLevel: 12 },
+    { level: 15, minLevel: 13, maxLevel: 15 },
+  ],
+};
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface LevelPathProps {
   level: number;
+  minLevel: number;
+  maxLevel: number;
   paths: DerivedValue<string[]>;
 }
 
-function LevelPath({ level, paths }: LevelPathProps) {
-  const animatedProps = useAnimatedProps(() => ({ d: paths.get()[level] }));
+// Memoised, because MatrixView renders again whenever its screen gains or loses the focus.
+const LevelPath = memo(({ level, minLevel, maxLevel, paths }: LevelPathProps) => {
+  const animatedProps = useAnimatedProps(() => ({
+    d: paths
+      .get()
+      .slice(minLevel, maxLevel + 1)
+      .join(""),
+  }));
   const color = LEVEL_COLORS[level];
   return <AnimatedPath animatedProps={animatedProps} fill={color} stroke={color} {...LED_STROKE} />;
-}
+});
 
 interface MatrixViewProps extends DiscProps {
   clip: DerivedValue<EncodedClip | null>;
   size: MatrixSize;
-  /** The levels that `clip` can contain. Each costs one SVG path. */
-  levels?: readonly number[];
   /** True when the user pressed play, which overrides reduced motion. */
   isUserInitiated?: boolean;
 }
 
 /** Plays a clip by switching path data on the UI thread, without React renders. */
 export const MatrixView = memo(
-  ({ clip, levels = LIT_LEVELS, isUserInitiated = false, ...discProps }: MatrixViewProps) => {
-    const intervalMs = discProps.diameter < SMALL_DIAMETER ? SMALL_FRAME_INTERVAL_MS : 1;
-    const frame = useCurrentFrame(clip, intervalMs, isUserInitiated);
+  ({ clip, isUserInitiated = false, ...discProps }: MatrixViewProps) => {
+    const quality = discProps.diameter < SMALL_DIAMETER ? SMALL_QUALITY : FULL_QUALITY;
+    const frame = useCurrentFrame(clip, quality.frameIntervalMs, isUserInitiated);
     const paths = useDerivedValue(() => buildLevelPaths(frame.get()));
     return (
       <MatrixDisc {...discProps}>
-        {levels.map((level) => (
-          <LevelPath key={level} level={level} paths={paths} />
+        {quality.levelRanges.map((range) => (
+          <LevelPath key={range.level} paths={paths} {...range} />
         ))}
       </MatrixDisc>
     );
