@@ -2,8 +2,8 @@ import type { ToyHostEvent } from "../core/platform/types/matrix";
 import type { ToyId } from "../models/ToyConfig";
 import type { DisplayMode } from "./types";
 
-/** How long an always-on toy may read sensors after a bind or a tick. */
-const SAMPLING_DURATION_MS = 1200;
+/** How long an always-on toy reads sensors per tick: the 1 s side pose, plus sensor start-up. */
+const SAMPLING_DURATION_MS = 1400;
 
 export interface Binding {
   toyId: ToyId;

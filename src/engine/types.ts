@@ -33,7 +33,7 @@ export interface SharedContext {
 }
 
 /** Where a module is showing. A module that is not a toy shares the binding of the bound toy. */
-export interface Presence {
+interface Presence {
   displayMode: DisplayMode;
   isBound: boolean;
   isAnyToyBound: boolean;

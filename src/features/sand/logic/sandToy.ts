@@ -11,8 +11,8 @@ import {
 } from "./sandState";
 import { clampLastTick, DONE_TIMER, getEndTimeMs, getRemainingMs } from "./sandTimer";
 
-/** Doze delays an inexact alarm by about 9 minutes. A longer delay means that the phone was off. */
-const MAX_ALARM_DELAY_MS = 15 * 60_000;
+/** Android delays an inexact alarm by up to an hour. A longer delay means that the phone was off. */
+const MAX_ALARM_DELAY_MS = 60 * 60_000;
 
 /** Alternating pauses and pulses. */
 const VIBRATION_PATTERN_MS = [0, 300, 150, 300, 150, 600];

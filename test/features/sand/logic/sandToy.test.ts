@@ -35,10 +35,10 @@ describe("at zero", () => {
     expect(device.phone.vibrator.vibrationCount).toBe(1);
   });
 
-  it("vibrates when Doze delays the alarm by 9 minutes", async () => {
+  it("vibrates when Android delays the alarm by 55 minutes", async () => {
     const device = await startRunningTimer(0);
 
-    device.phone.scheduler.skipTime(14 * MINUTE_MS);
+    device.phone.scheduler.skipTime(HOUR_MS);
     await advanceTime();
 
     expect(device.phone.vibrator.vibrationCount).toBe(1);
