@@ -36,7 +36,10 @@ async function startPreviewServer(): Promise<void> {
           platform,
         ),
     },
-    transformer: { assetRegistryPath: "react-native-web/dist/modules/AssetRegistry" },
+    transformer: {
+      babelTransformerPath: require.resolve("./webTransformer.js"),
+      assetRegistryPath: "react-native-web/dist/modules/AssetRegistry",
+    },
   });
 
   await runServer(config, {

@@ -30,7 +30,7 @@ export const drawingMetaSchema = z.looseObject({
 });
 export type DrawingMeta = z.infer<typeof drawingMetaSchema>;
 
-export const storedFrameSchema = z.object({
+const storedFrameSchema = z.object({
   pixels: z.string().refine((digits) => !INVALID_SHADE_PATTERN.test(digits)),
   durationMs: z.int().min(MIN_FRAME_DURATION_MS).max(MAX_FRAME_DURATION_MS),
 });

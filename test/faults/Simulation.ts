@@ -4,7 +4,7 @@ import { PERMISSION_NAMES } from "../../src/models/Permission";
 import { startDevice, type TestDevice } from "../helpers/TestDevice";
 
 /** A device under random steps, with a record of what those steps allow and require. */
-export class Simulation {
+class Simulation {
   /** The name of each drawing whose save succeeded and that has not been deleted, by id. */
   readonly savedNamesById = new Map(SAMPLE_DRAWINGS.map(({ id, name }) => [id, name]));
   /** The one-shot kinds whose cause has occurred since they last played. */

@@ -1,18 +1,15 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { deviceAlertsAtom } from "../../../../src/atoms/collectionAtoms";
 import { EARBUDS_ALERT, listPlayedAnimations } from "../../../helpers/alerts";
 import { createDrawing } from "../../../helpers/drawings";
 import { performAction, pressButton, pressByRole } from "../../../helpers/renderApp";
+import { pressTab } from "../../../helpers/tabs";
 import { openAlerts } from "./openAlerts";
 
 async function openDevices(options?: Parameters<typeof openAlerts>[0]) {
   const device = await openAlerts({ contactAlerts: [], ...options });
-  // Paper's bar ignores presses until it has been laid out.
-  fireEvent(screen.getByTestId("bottom-navigation-bar"), "layout", {
-    nativeEvent: { layout: { width: 360, height: 80 } },
-  });
-  await pressByRole("tab", "Devices");
+  await pressTab("Devices");
   return device;
 }
 
