@@ -19,6 +19,7 @@ export function getFrameIndex(clip: EncodedClip, timeMs: number): number {
  * pixels, for use as a thumbnail or still. Each frame is a digit string in which "0" is off.
  */
 export function findPosterFrameIndex(frames: readonly string[], minLitRatio = 1): number {
+  "worklet";
   const litCounts = frames.map((digits) => digits.replace(/0+/g, "").length);
   const minLitCount = Math.max(...litCounts) * minLitRatio;
   return litCounts.findIndex((litCount) => litCount >= minLitCount);

@@ -2,10 +2,12 @@ import { render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
+import { isWorkletFunction } from "react-native-worklets";
 
 import { AppProviders } from "../../../src/app/AppProviders";
 import { buildLevelPaths } from "../../../src/components/matrix/levelPaths";
 import { ToyPreview } from "../../../src/components/matrix/ToyPreview";
+import { findPosterFrameIndex, getFrameIndex } from "../../../src/core/matrix/playback";
 import { advanceAppTime } from "../../helpers/renderApp";
 import { startDevice } from "../../helpers/TestDevice";
 
@@ -44,3 +46,11 @@ it("groups the lit pixels of a frame by level", () => {
 
   expect([paths[5], paths[15]]).toEqual(["M0 1h.5v.5h-.5z", "M0 0h.5v.5h-.5zM1 1h.5v.5h-.5z"]);
 });
+
+// Jest and the browser have one runtime, so only a phone throws when the directive is missing.
+it.each(Object.entries({ buildLevelPaths, findPosterFrameIndex, getFrameIndex }))(
+  "compiles %s, which the UI thread calls, as a worklet",
+  (_name, calledFunction) => {
+    expect(isWorkletFunction(calledFunction)).toBe(true);
+  },
+);
