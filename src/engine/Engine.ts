@@ -61,8 +61,10 @@ export class Engine {
       ...moduleCollections,
     ]);
     this.wakeScheduler = new WakeScheduler(services.scheduler, () => this.tasks.requestDrain());
-    this.acknowledger = new EventAcknowledger(services.eventQueue, store.get(databaseAtom), () =>
-      this.display.isBusy(),
+    this.acknowledger = new EventAcknowledger(
+      services.eventQueue,
+      store.get(databaseAtom),
+      () => this.tasks.hasPendingTasks() || this.display.isBusy(),
     );
   }
 

@@ -53,3 +53,18 @@ it("holds the wake lock while a write is pending", async () => {
 
   expect(device.phone.eventQueue.hasWakeLock).toBe(true);
 });
+
+it("holds the wake lock of an event that waits for a storage retry", async () => {
+  const query = { type: "readCallLog", sinceMs: 0, delayMs: 100 };
+  const { phone } = await handleEventWithEffect(query, ({ storage }) => {
+    storage.shouldFailRead = (key) => key === "appSettings";
+  });
+  await advanceTime();
+  consumeErrorLogs();
+  phone.storage.getMany = () => new Promise((resolve) => setTimeout(resolve, 500, {}));
+
+  phone.toyHost.bindToy("clock");
+  await advanceTime(100);
+
+  expect(phone.eventQueue.hasWakeLock).toBe(true);
+});

@@ -1,3 +1,5 @@
+import { consumeErrorLogs } from "../helpers/errorLogs";
+import { advanceTime } from "../helpers/time";
 import { createToy, startWithToys } from "./helpers";
 
 const toy = createToy("clock", 1);
@@ -23,4 +25,39 @@ it("delivers a button event only to its toy", async () => {
   device.phone.toyHost.sendEvent("longPress");
 
   expect(device.engine.getState(toy).eventTypes).toEqual(["engineStarted"]);
+});
+
+it("reduces the events that start the process in their order, after engineStarted", async () => {
+  const device = await startWithToys([toy]);
+  await device.killProcess();
+
+  device.phone.toyHost.bindToy("clock");
+  device.phone.toyHost.unbindToy();
+  await advanceTime();
+
+  expect(device.engine.getState(toy).eventTypes).toEqual([
+    "engineStarted",
+    "toyBound",
+    "toyUnbound",
+  ]);
+});
+
+it("keeps the order of events whose storage retries finish in reverse", async () => {
+  const device = await startWithToys([toy], {
+    preparePhone: ({ storage }) => (storage.shouldFailRead = (key) => key === "appSettings"),
+  });
+  consumeErrorLogs();
+  const delaysMs = [200, 100];
+  device.phone.storage.getMany = () =>
+    new Promise((resolve) => setTimeout(resolve, delaysMs.shift(), {}));
+
+  device.phone.toyHost.bindToy("clock");
+  device.phone.toyHost.unbindToy();
+  await advanceTime(200);
+
+  expect(device.engine.getState(toy).eventTypes).toEqual([
+    "engineStarted",
+    "toyBound",
+    "toyUnbound",
+  ]);
 });
