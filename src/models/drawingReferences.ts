@@ -10,9 +10,16 @@ import { patchToySettings, type ToyConfigs } from "./ToyConfig";
 /** Selects the drawing ids whose references are reset to their defaults. */
 type IdPredicate = (id: string) => boolean;
 
+// Each function returns its input when nothing matches, so that deleting an unreferenced drawing
+// needs no write and succeeds while the storage is full.
+
 export function clearToyReferences(configs: ToyConfigs, shouldClear: IdPredicate): ToyConfigs {
-  const drawingIds = configs.canvas.settings.drawingIds.filter((id) => !shouldClear(id));
-  const nextConfigs = patchToySettings(configs, "canvas", { drawingIds });
+  const { drawingIds } = configs.canvas.settings;
+  const nextConfigs = drawingIds.some(shouldClear)
+    ? patchToySettings(configs, "canvas", {
+        drawingIds: drawingIds.filter((id) => !shouldClear(id)),
+      })
+    : configs;
   const { plugInAnimationId } = configs.charge.settings;
   return plugInAnimationId !== null && shouldClear(plugInAnimationId)
     ? patchToySettings(nextConfigs, "charge", { plugInAnimationId: null })
@@ -25,6 +32,7 @@ function resetIds<Field extends string, Item extends Record<Field, string>>(
   defaultId: string,
   shouldClear: IdPredicate,
 ): Item[] {
+  if (!items.some((item) => shouldClear(item[field]))) return items;
   return items.map((item) => (shouldClear(item[field]) ? { ...item, [field]: defaultId } : item));
 }
 

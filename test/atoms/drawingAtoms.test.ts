@@ -139,3 +139,12 @@ it("retains a drawing when its deletion cannot clear a reference", async () => {
 
   expect(await listStoredNames(device)).toEqual(["Sun"]);
 });
+
+it("deletes an unreferenced drawing while the storage is full", async () => {
+  const device = await startWithDrawings([SUN, MOON]);
+  device.phone.storage.setMany = () => Promise.reject(new Error("Injected write error"));
+
+  await device.engine.store.set(deleteDrawingAtom, SUN.id);
+
+  expect(await listStoredNames(device)).toEqual(["Moon"]);
+});
