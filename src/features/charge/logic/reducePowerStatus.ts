@@ -26,7 +26,12 @@ export function reducePowerStatus(
   context: ModuleContext,
 ): Transition<ChargeState> {
   const { level, isPlugged } = status;
-  if (!isPlugged) return { state: updateState(state, level, null) };
+  if (!isPlugged) {
+    return {
+      state: updateState(state, level, null),
+      effects: state.connection ? [{ type: "stopOneShot", kind: "plugIn" }] : [],
+    };
+  }
 
   const { enabled, settings } = context.toyConfigs.charge;
   const continuedConnection = getContinuedConnection(state, status, isInitial);

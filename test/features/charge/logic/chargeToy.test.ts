@@ -93,6 +93,16 @@ it("starts plug-in after the system's 3 s animation", async () => {
   expect(device.overlays[0].clip.startsAtMs).toBe(START_TIME_MS + 3000);
 });
 
+it("cancels plug-in on an unplug during the system's animation", async () => {
+  const device = await startWithOtherToy(50);
+  device.phone.power.updateStatus(PLUG_IN);
+  await advanceTime(1000);
+
+  await applyPowerSteps(device, [UNPLUG]);
+
+  expect(listPlayedAnimations(device)).toEqual([]);
+});
+
 it("plays the selected drawing on plug-in", async () => {
   const drawing = createDrawing();
   const device = await startWithOtherToy(50, {
