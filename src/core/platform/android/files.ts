@@ -23,8 +23,14 @@ function ignoreCancellation(error: unknown): null {
   throw error;
 }
 
+/** A double tap makes a second call while the picker is open. */
+function ignoreConcurrentCall(error: unknown): null {
+  if (isErrorWithCode(error) && error.code === errorCodes.IN_PROGRESS) return null;
+  throw error;
+}
+
 async function pickFile(): Promise<InputFile | null> {
-  const results = await pick().catch(ignoreCancellation);
+  const results = await pick().catch(ignoreCancellation).catch(ignoreConcurrentCall);
   return results && createInputFile(results[0].uri);
 }
 

@@ -18,6 +18,13 @@ picker.pick.mockRejectedValue(CANCELLATION);
 expect(await services.files.pickFile()).toBeNull();
 });
 
+it("resolves to null when the picker is already open", async () => {
+const { services, picker } = createServices();
+picker.pick.mockRejectedValue({ code: "ASYNC_OP_IN_PROGRESS" });
+
+expect(await services.files.pickFile()).toBeNull();
+});
+
 it("rejects when the picker fails", async () => {
 const { services, picker } = createServices();
 picker.pick.mockRejectedValue({ code: "NULL_PRESENTER" });

@@ -34,7 +34,7 @@ export function installStandIns() {
       createAsyncStorage: jest.fn(() => new FakeStorage()),
     }),
     picker: mockPackage("@react-native-documents/picker", {
-      errorCodes: { OPERATION_CANCELED: "OPERATION_CANCELED" },
+      errorCodes: { OPERATION_CANCELED: "OPERATION_CANCELED", IN_PROGRESS: "ASYNC_OP_IN_PROGRESS" },
       isErrorWithCode: (error: object) => "code" in error,
       pick: jest.fn(),
       saveDocuments: jest.fn(),
