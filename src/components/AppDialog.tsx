@@ -31,8 +31,8 @@ export function AppDialog({ title, children, actions, onDismiss }: AppDialogProp
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: "90%" },
-  title: { fontSize: 22, lineHeight: 28 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  title: { marginBottom: spacing.md, fontSize: 22, lineHeight: 28 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

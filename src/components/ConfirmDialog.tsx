@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
 
@@ -7,10 +8,13 @@ import { SecondaryText } from "./SecondaryText";
 
 interface ConfirmDialogProps {
   title: string;
-  message: string;
+  message?: string;
+  /** Shown below `message`. */
+  children?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -18,9 +22,11 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({
   title,
   message,
+  children,
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isConfirmDisabled = false,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -37,12 +43,14 @@ export function ConfirmDialog({
             mode="text"
             label={confirmLabel}
             textColor={isDestructive ? colors.error : colors.primary}
+            disabled={isConfirmDisabled}
             onPress={onConfirm}
           />
         </>
       }
     >
-      <SecondaryText variant="bodyLarge">{message}</SecondaryText>
+      {message !== undefined && <SecondaryText variant="bodyLarge">{message}</SecondaryText>}
+      {children}
     </AppDialog>
   );
 }

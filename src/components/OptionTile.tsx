@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
 import { radius, spacing } from "../theme/spacing";
 import { SecondaryText } from "./SecondaryText";
+
+/** Below this window width, in dp, a long word in the larger variant breaks at 130% font size. */
+const COMPACT_WINDOW_WIDTH = 400;
 
 export interface OptionTileProps {
   label: string;
@@ -30,6 +33,7 @@ export function OptionTile({
   onPress,
 }: OptionTileProps) {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   return (
     <TouchableRipple
       borderless
@@ -42,8 +46,9 @@ export function OptionTile({
       <View style={[styles.content, { borderColor: isSelected ? colors.primary : colors.surface }]}>
         {children}
         <Text
-          variant="labelLarge"
+          variant={isCompact ? "labelMedium" : "labelLarge"}
           numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
           style={[styles.label, isSelected && { color: colors.primary }]}
         >
           {label}

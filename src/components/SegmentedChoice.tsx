@@ -54,8 +54,10 @@ export function SegmentedChoice<Value extends string | number>({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.sm },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: "center",
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control,

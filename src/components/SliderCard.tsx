@@ -31,7 +31,7 @@ export function SliderCard({ label, valueText, step = 1, ...sliderProps }: Slide
       </View>
       <Slider
         accessibilityLabel={label}
-        aria-valuetext={valueText}
+        accessibilityValue={{ text: valueText }}
         step={step}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outline}

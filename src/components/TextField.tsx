@@ -52,7 +52,7 @@ export function TextField({
       {message !== undefined && (
         <HelperText
           type={hasError ? "error" : "info"}
-          aria-live={hasError ? "polite" : "off"}
+          accessibilityLiveRegion={hasError ? "polite" : "none"}
           style={styles.message}
         >
           {message}
