@@ -2,7 +2,6 @@ import { Provider as StoreProvider, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { i18n } from "../core/i18n";
 import { isEngineReadyAtom } from "../engine/createEngine";
@@ -26,9 +25,7 @@ export function AppProviders({ engine, nativeComponents, children }: AppProvider
         <NativeComponentsContext value={nativeComponents}>
           <I18nextProvider i18n={i18n}>
             <GestureHandlerRootView>
-              <SafeAreaProvider>
-                {isEngineReady && <ThemedWindow>{children}</ThemedWindow>}
-              </SafeAreaProvider>
+              {isEngineReady && <ThemedWindow>{children}</ThemedWindow>}
             </GestureHandlerRootView>
           </I18nextProvider>
         </NativeComponentsContext>

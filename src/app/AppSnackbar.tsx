@@ -1,4 +1,5 @@
 import { useAtom, useAtomValue } from "jotai";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Portal, Snackbar } from "react-native-paper";
@@ -18,6 +19,9 @@ export function AppSnackbar() {
   const { storageLoader } = useEngine();
   const [message, setMessage] = useAtom(snackbarAtom);
   const hasSaveError = useAtomValue(storageLoader.hasSaveErrorAtom);
+
+  // The store outlives the Activity, so a remaining message would appear at the next launch.
+  useEffect(() => () => setMessage(null), [setMessage]);
 
   if (!message && !hasSaveError) return null;
   const { text, action } = message ?? {

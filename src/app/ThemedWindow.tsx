@@ -1,8 +1,9 @@
 import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons/static";
 import { useAtomValue } from "jotai";
 import type { ComponentProps, ReactNode } from "react";
-import { KeyboardAvoidingView, StatusBar, StyleSheet, useColorScheme, View } from "react-native";
+import { KeyboardAvoidingView, StatusBar, StyleSheet, useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { appSettingsAtom } from "../atoms/collectionAtoms";
 import type { IconName } from "../components/types";
@@ -28,12 +29,12 @@ export function ThemedWindow({ children }: { children: ReactNode }) {
       style={[styles.fill, { backgroundColor: theme.colors.background }]}
     >
       <StatusBar barStyle={theme.dark ? "light-content" : "dark-content"} />
-      {/* Portals are positioned absolutely and would ignore the padding of their direct parent. */}
-      <View style={styles.fill}>
+      {/* This view ends at the keyboard: portals stay above it, and the bottom inset becomes 0. */}
+      <SafeAreaProvider>
         <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
           {children}
         </PaperProvider>
-      </View>
+      </SafeAreaProvider>
     </KeyboardAvoidingView>
   );
 }

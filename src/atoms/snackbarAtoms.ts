@@ -8,9 +8,12 @@ export interface SnackbarMessage {
 /** `id` increases with each message, so that a repeated text restarts the snackbar's timeout. */
 export const snackbarAtom = atom<(SnackbarMessage & { id: number }) | null>(null);
 
+const messageCountAtom = atom(0);
+
 export const showSnackbarAtom = atom(
   null,
   (get, set, text: string, action?: SnackbarMessage["action"]) => {
-    set(snackbarAtom, { id: (get(snackbarAtom)?.id ?? 0) + 1, text, action });
+    set(messageCountAtom, (count) => count + 1);
+    set(snackbarAtom, { id: get(messageCountAtom), text, action });
   },
 );

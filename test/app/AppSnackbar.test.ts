@@ -5,6 +5,8 @@ import { consumeErrorLogs } from "../helpers/errorLogs";
 import {
   advanceAppTime,
   changeValue,
+  closeApp,
+  openApp,
   performAction,
   pressButton,
   renderApp,
@@ -38,6 +40,16 @@ it("hides a result message after a few seconds", async () => {
   await performAction(() => device.engine.store.set(showSnackbarAtom, "Saved"));
 
   await advanceAppTime(5000);
+
+  expect(screen.queryByText("Saved")).toBeNull();
+});
+
+it("does not repeat a result message when the app is reopened", async () => {
+  const device = await renderApp();
+  await performAction(() => device.engine.store.set(showSnackbarAtom, "Saved"));
+
+  await closeApp(device);
+  await openApp(device);
 
   expect(screen.queryByText("Saved")).toBeNull();
 });

@@ -2,13 +2,14 @@ import { screen } from "@testing-library/react-native";
 
 import { advanceAppTime, performAction, pressRow, renderApp } from "../helpers/renderApp";
 
-const plugIn = (device) =>
-  performAction(() => device.phone.power.updateStatus({ isPlugged: true }));
+async function connectCharger(device) {
+  await performAction(() => device.phone.power.updateStatus({ isPlugged: true }));
+}
 
 it("plays a one-shot on the screen in preview mode", async () => {
   const device = await renderApp({ model: "other" });
 
-  await plugIn(device);
+  await connectCharger(device);
 
   expect(screen.getByText("Charger plugged in")).toBeOnTheScreen();
 });
@@ -17,7 +18,7 @@ it("stays hidden when the toy's own preview shows the one-shot", async () => {
   const device = await renderApp({ model: "other" });
   await pressRow("Charge");
 
-  await plugIn(device);
+  await connectCharger(device);
 
   expect(screen.queryByText("Charger plugged in")).toBeNull();
 });
@@ -25,7 +26,7 @@ it("stays hidden when the toy's own preview shows the one-shot", async () => {
 it("stays hidden when the matrix shows the one-shot", async () => {
   const device = await renderApp();
 
-  await plugIn(device);
+  await connectCharger(device);
   await advanceAppTime(3000);
 
   expect(screen.queryByText("Charger plugged in")).toBeNull();
