@@ -20,6 +20,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "home-demo",
+    async openScene(preview) {
+      await preview.pressButton("Next toy");
+      await preview.getText(/^Demo$/).waitFor();
+    },
+  },
+  {
+    name: "home-longest-name",
+    async openScene(preview) {
+      await preview.getButton("Next toy").click({ clickCount: 6, delay: 50 });
+      await preview.app.getByLabel("The back of the phone, showing Canvas").waitFor();
+    },
+  },
+  {
     name: "home-picker-directions",
     async openScene(preview) {
       await preview.setPanelSwitch("Has a toy picker", false);

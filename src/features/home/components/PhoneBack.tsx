@@ -11,6 +11,7 @@ import { renderIllustration } from "../../../core/matrix/illustration";
 import type { Toy } from "../../../engine/types";
 import { useNativeComponents } from "../../../hooks/useNativeComponents";
 import { radius, spacing } from "../../../theme/spacing";
+import { useAlwaysOnToy } from "../hooks/useAlwaysOnToy";
 import { useEnabledToys } from "../hooks/useEnabledToys";
 import { DemoTag } from "./DemoTag";
 
@@ -51,9 +52,10 @@ export function PhoneBack() {
   const { Gradient } = useNativeComponents();
   const { width } = useWindowDimensions();
   const enabledToys = useEnabledToys();
+  const defaultToy = useAlwaysOnToy() ?? enabledToys.at(0);
   const [selectedToy, setSelectedToy] = useState<Toy | null>(null);
 
-  const toy = enabledToys.find((candidate) => candidate === selectedToy) ?? enabledToys.at(0);
+  const toy = enabledToys.find((candidate) => candidate === selectedToy) ?? defaultToy;
   const name = toy ? t(`toys.names.${toy.id}`) : t("home.allOff");
   const diameter = Math.min(Math.round(width * MATRIX_WIDTH_RATIO), MAX_MATRIX_DIAMETER);
 
@@ -74,7 +76,7 @@ export function PhoneBack() {
             style={[styles.button, { borderColor: toy ? colors.primary : colors.outlineVariant }]}
             onPress={() => toy && setSelectedToy(getNextItem(enabledToys, toy))}
           />
-          <Text variant="labelLarge" numberOfLines={1} aria-live="polite">
+          <Text variant="labelLarge" numberOfLines={1} accessibilityLiveRegion="polite">
             {name}
           </Text>
         </View>

@@ -1,10 +1,7 @@
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { lastBindingAtom } from "../../../atoms/collectionAtoms";
-import { deviceProfileAtom } from "../../../atoms/deviceAtoms";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { ToyPreview } from "../../../components/matrix/ToyPreview";
@@ -12,25 +9,24 @@ import { ToySwitch } from "../../../components/ToySwitch";
 import type { Toy } from "../../../engine/types";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useModuleValue } from "../../../hooks/useModuleValue";
+import { useAlwaysOnToy } from "../hooks/useAlwaysOnToy";
 
 export function ToyRow({ toy }: { toy: Toy }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const { mode } = useAtomValue(deviceProfileAtom);
-  const lastBinding = useAtomValue(lastBindingAtom);
+  const isAlwaysOnToy = useAlwaysOnToy() === toy;
   const summary = useModuleValue(toy, (state, context) => toy.getSummary(state, context, t));
 
   const name = t(`toys.names.${toy.id}`);
-  const isSelectedToy = mode === "alwaysOn" && lastBinding?.toyId === toy.id;
 
   return (
     <Card
       isPadded={false}
-      style={isSelectedToy && [styles.selected, { borderColor: colors.primary }]}
+      style={isAlwaysOnToy && [styles.selected, { borderColor: colors.primary }]}
     >
       <ListRow
-        title={isSelectedToy ? t("home.lastBound", { name }) : name}
+        title={isAlwaysOnToy ? t("home.lastBound", { name }) : name}
         subtitle={summary.text}
         needsAttention={summary.needsAttention}
         leading={<ToyPreview toyId={toy.id} diameter={72} />}

@@ -87,12 +87,25 @@ describe("the setup hint", () => {
   });
 });
 
-it("marks the last bound toy on the always-on model", async () => {
-  const device = await renderApp({ model: "phone4aPro" });
+describe("the last bound toy of the always-on model", () => {
+  beforeEach(async () => {
+    const device = await renderApp({ model: "phone4aPro" });
+    await performAction(() => device.bindToy("charge"));
+  });
 
-  await performAction(() => device.bindToy("charge"));
+  it("is marked in the list", () => {
+    expect(screen.getByText("Charge · In use")).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText("Charge · On the back")).toBeOnTheScreen();
+  it("is the toy that the large preview shows", () => {
+    expect(screen.getByLabelText("The back of the phone, showing Charge")).toBeOnTheScreen();
+  });
+
+  it("is not marked while it is disabled", async () => {
+    await changeValue("Charge enabled", false);
+
+    expect(screen.queryByText("Charge · In use")).toBeNull();
+  });
 });
 
 it("skips a disabled toy when cycling", async () => {
