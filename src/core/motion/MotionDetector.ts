@@ -1,9 +1,15 @@
 import { interpolateLinear } from "../math";
 import type { AccelerometerSample } from "../platform/types/feeds";
 import type { MotionEvent, Pose, VerticalPose } from "./motionEvents";
-import { classifyPose, findNearestVerticalPose, isVerticalPose } from "./pose";
+import {
+  classifyFirstSample,
+  classifyPose,
+  getMagnitude,
+  isAtReadingAngle,
+  isVerticalPose,
+  STANDARD_GRAVITY,
+} from "./pose";
 
-const STANDARD_GRAVITY = 9.81;
 const SHAKE_THRESHOLD = 2.5 * STANDARD_GRAVITY;
 /** Peaks closer together than this belong to one shake, during which the pose is frozen. */
 const SHAKE_QUIET_MS = 600;
@@ -15,7 +21,7 @@ const GRAVITY_EVENT_INTERVAL_MS = 200;
 /** In m/s². */
 const GRAVITY_EVENT_MIN_CHANGE = 0.6;
 
-/** Turns accelerometer samples into motion events. */
+/** Converts accelerometer samples into motion events. */
 export class MotionDetector {
   private gravity: AccelerometerSample | null = null;
   private reportedGravity: AccelerometerSample | null = null;
@@ -27,9 +33,7 @@ export class MotionDetector {
 
   processSample(sample: AccelerometerSample): MotionEvent[] {
     if (!this.gravity) return this.processFirstSample(sample);
-    if (Math.hypot(sample.x, sample.y, sample.z) >= SHAKE_THRESHOLD) {
-      return this.processPeak(sample);
-    }
+    if (getMagnitude(sample) >= SHAKE_THRESHOLD) return this.processPeak(sample);
 
     this.gravity = filterGravity(this.gravity, sample);
     if (this.isShaking(sample.timestampMs)) return [];
@@ -41,13 +45,11 @@ export class MotionDetector {
   }
 
   private processFirstSample(sample: AccelerometerSample): MotionEvent[] {
-    const pose = classifyPose(sample, "tilted");
     this.gravity = sample;
     this.firstSampleMs = sample.timestampMs;
-    this.candidate = { pose, sinceMs: sample.timestampMs };
-    this.pose = pose === "side" ? "tilted" : pose;
-    // A phone at a reading angle is "faceUp", yet turning it upside down from there is a flip.
-    this.lastVerticalPose = findNearestVerticalPose(sample);
+    this.candidate = { pose: classifyPose(sample, "tilted"), sinceMs: sample.timestampMs };
+    this.pose = classifyFirstSample(sample);
+    this.updateLastVerticalPose(sample);
     return [{ type: "motionStarted", pose: this.pose }, ...this.reportGravity(sample)];
   }
 
@@ -71,13 +73,19 @@ export class MotionDetector {
     if (pose !== this.pose) {
       events.push({ type: "poseChanged", pose });
       if (this.pose === "faceDown" || this.pose === "faceUp") events.push({ type: "pickUp" });
-      this.pose = pose;
     }
-    if (isVerticalPose(pose)) {
-      if (this.lastVerticalPose && this.lastVerticalPose !== pose) events.push({ type: "flip" });
-      this.lastVerticalPose = pose;
+    if (isVerticalPose(pose) && this.lastVerticalPose && pose !== this.lastVerticalPose) {
+      events.push({ type: "flip" });
     }
+    this.pose = pose;
+    this.updateLastVerticalPose(gravity);
     return events;
+  }
+
+  /** A phone at a reading angle is still "faceUp", yet turning it upside down is a flip. */
+  private updateLastVerticalPose(gravity: AccelerometerSample): void {
+    if (isVerticalPose(this.pose)) this.lastVerticalPose = this.pose;
+    else if (isAtReadingAngle(gravity)) this.lastVerticalPose ??= "up";
   }
 
   private reportGravity(gravity: AccelerometerSample): MotionEvent[] {

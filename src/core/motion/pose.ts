@@ -1,11 +1,17 @@
 import type { Acceleration } from "../platform/types/feeds";
 import type { Pose, VerticalPose } from "./motionEvents";
 
+/** In m/s². */
+export const STANDARD_GRAVITY = 9.81;
+
+/** A sample whose magnitude differs from 1 g by more than this many m/s² includes movement. */
+const MAX_MAGNITUDE_ERROR = 3;
+
 /** A pose is retained until gravity is this many m/s² past the threshold that entered it. */
 const HYSTERESIS = 1;
 
-/** Gravity along y, in m/s², from which one end of the phone is clearly higher: about 18°. */
-const MIN_INCLINATION = 3;
+/** Gravity along y, in m/s², with the top edge of the phone raised by about 18°. */
+const MIN_READING_GRAVITY_Y = 3;
 
 /** In order of precedence. `getExcess` is positive, in m/s², while gravity is past the threshold. */
 const POSE_THRESHOLDS: { pose: Pose; getExcess: (gravity: Acceleration) => number }[] = [
@@ -27,8 +33,17 @@ export function isVerticalPose(pose: Pose): pose is VerticalPose {
   return pose === "up" || pose === "down";
 }
 
-/** Returns the vertical pose that the phone is inclined towards; null while its y axis is level. */
-export function findNearestVerticalPose({ y }: Acceleration): VerticalPose | null {
-  if (Math.abs(y) < MIN_INCLINATION) return null;
-  return y > 0 ? "up" : "down";
+/** Classifies one unfiltered sample. A pose that it cannot establish is reported as "tilted". */
+export function classifyFirstSample(sample: Acceleration): Pose {
+  const pose = classifyPose(sample, "tilted");
+  const isMoving = Math.abs(getMagnitude(sample) - STANDARD_GRAVITY) > MAX_MAGNITUDE_ERROR;
+  return pose === "side" || (isVerticalPose(pose) && isMoving) ? "tilted" : pose;
+}
+
+export function isAtReadingAngle({ y }: Acceleration): boolean {
+  return y >= MIN_READING_GRAVITY_Y;
+}
+
+export function getMagnitude({ x, y, z }: Acceleration): number {
+  return Math.hypot(x, y, z);
 }

@@ -49,6 +49,21 @@ describe("gestures", () => {
       ["flip"],
     ],
     [
+      "a flip after a lift from flat to a reading angle",
+      [
+        rotatePhone(FACE_UP, READING, 500),
+        holdPhone(READING),
+        rotatePhone(READING, DOWN, 600),
+        holdPhone(DOWN),
+      ],
+      ["flip"],
+    ],
+    [
+      "a lift to upright from a start with the top edge 25° lower",
+      [holdPhone([0, 115]), rotatePhone([0, 115], UP, 600), holdPhone(UP)],
+      [],
+    ],
+    [
       "a flip and its reversal",
       [rotatePhone(UP, DOWN, 400), holdPhone(DOWN), rotatePhone(DOWN, UP, 400), holdPhone(UP)],
       ["flip", "flip"],
@@ -124,6 +139,11 @@ describe("poses", () => {
     ["1.3 s on the other side", [holdPhone(UP), holdPhone([-90, 0], 1300)], ["up", "side"]],
     ["a start with 0.9 s on the side", [holdPhone(SIDE, 900)], ["tilted"]],
     ["a start with 1.1 s on the side", [holdPhone(SIDE, 1100)], ["tilted", "side"]],
+    [
+      "an upright start whose first sample reads -2 g along y",
+      [createConstantSegment({ y: -19.6 }, 10), holdPhone(UP)],
+      ["tilted", "up"],
+    ],
     [
       "a rotation from face-down to face-up",
       [holdPhone(FACE_DOWN), rotatePhone(FACE_DOWN, FACE_UP, 300), holdPhone(FACE_UP)],
