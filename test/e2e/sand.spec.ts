@@ -7,6 +7,16 @@ async function readRemainingSeconds(preview: Preview) {
   return Number(minutes) * 60 + Number(seconds);
 }
 
+/** Returns the seconds that remain. */
+async function pauseOnSide(preview: Preview) {
+  await preview.openApp();
+  await preview.pressRow("Sand");
+  await preview.pressButton("Start");
+  await preview.pressPanelButton("On its side");
+  await preview.getText(/^Paused$/).waitFor();
+  return readRemainingSeconds(preview);
+}
+
 test("acceptance: a flip after 30 s of a 2-minute timer leaves 30 s", async ({ page, preview }) => {
   await page.clock.install({ time: "2026-06-21T10:00:00Z" });
   await preview.openApp();
@@ -23,18 +33,19 @@ test("acceptance: a flip after 30 s of a 2-minute timer leaves 30 s", async ({ p
   await expect(preview.app.getByRole("timer")).toHaveText("0:30");
 });
 
-test("acceptance: the timer pauses on its side and resumes upright", async ({ preview }) => {
-  await preview.openApp();
-  await preview.pressRow("Sand");
-  await preview.pressButton("Start");
+test("acceptance: the time stops while the phone is on its side", async ({ preview }) => {
+  const pausedSeconds = await pauseOnSide(preview);
 
-  await preview.pressPanelButton("On its side");
-  await expect(preview.getText(/^Paused$/)).toBeVisible();
-  const pausedSeconds = await readRemainingSeconds(preview);
   await preview.pressPanelButton("+5 min");
+
   expect(await readRemainingSeconds(preview)).toBe(pausedSeconds);
+});
+
+test("acceptance: the timer resumes when the phone is upright again", async ({ preview }) => {
+  const pausedSeconds = await pauseOnSide(preview);
 
   await preview.pressPanelButton("Upright");
+
   await expect(preview.getText(/^Running$/)).toBeVisible();
   await expect.poll(() => readRemainingSeconds(preview)).toBeLessThan(pausedSeconds);
 });

@@ -49,7 +49,7 @@ export function DurationDialog({ initialDurationMin, onSubmit, onDismiss }: Dura
         inputMode="numeric"
         maxLength={MAX_TEXT_LENGTH}
         label={t("sand.duration.label")}
-        value={text}
+        defaultValue={text}
         helperText={t("sand.duration.range", RANGE)}
         errorText={error && t(`sand.duration.errors.${error}`, RANGE)}
         onChangeText={changeText}

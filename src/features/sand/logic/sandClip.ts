@@ -4,53 +4,18 @@ import {
   renderFrames,
   renderStillClip,
 } from "../../../core/matrix/clip";
-import type { Raster } from "../../../core/matrix/raster";
-import { drawCenteredSprite } from "../../../core/matrix/sprite";
 import type { ModuleContext } from "../../../engine/types";
 import type { Clip, MatrixFrame, MatrixSize } from "../../../models/Matrix";
 import { getFlipPromptFrames } from "./art/flipPrompt";
 import { GRAIN_COUNTS } from "./art/grains";
-import { drawHourglass, getHalfRotationAngle, type Hourglass } from "./art/hourglass";
-import { HOURGLASS_SPRITES } from "./art/hourglassSprites";
-import { rotateRaster } from "./art/rotateRaster";
-import { drawStream, STREAM_FRAME_COUNT } from "./art/stream";
+import { STREAM_FRAME_COUNT } from "./art/stream";
+import { countRemainingGrains, drawSand, ROTATION_DURATION_MS } from "./drawSand";
 import type { SandState } from "./sandState";
-import { getEndTimeMs, getRemainingMs, isPaused, type SandTimer } from "./sandTimer";
-import { getFlowDirection, getGravityAngle, TILT_DURATION_MS } from "./tilt";
-
-const ROTATION_DURATION_MS = 500;
+import { getEndTimeMs, isPaused } from "./sandTimer";
+import { getFlowDirection, TILT_DURATION_MS } from "./tilt";
 
 /** A live movement is rendered in short clips, since each motion event discards the current one. */
 const MOVEMENT_CLIP_DURATION_MS = 3 * LIVE_FRAME_DURATION_MS;
-
-function countRemainingGrains(timer: SandTimer, size: MatrixSize, timeMs: number): number {
-  return Math.ceil((GRAIN_COUNTS[size] * getRemainingMs(timer, timeMs)) / timer.totalMs);
-}
-
-/** Returns an angle that goes from -π to 0 after a chip has flipped the timer. */
-function getRotationAngle({ rotatedAtMs }: SandState, timeMs: number): number {
-  const progress = rotatedAtMs === null ? 1 : (timeMs - rotatedAtMs) / ROTATION_DURATION_MS;
-  return progress < 1 ? getHalfRotationAngle(progress) - Math.PI : 0;
-}
-
-function drawSand(
-  raster: Raster,
-  state: SandState,
-  timeMs: number,
-  streamFrameIndex: number,
-): void {
-  const { timer, tilt, orientation } = state;
-  const rotationAngle = getRotationAngle(state, timeMs);
-  const hourglass: Hourglass = {
-    remainingGrainCount: countRemainingGrains(timer, raster.size, timeMs),
-    flowDirection: getFlowDirection(orientation),
-    gravityAngle: getGravityAngle(tilt, orientation, timeMs) + rotationAngle,
-  };
-  drawHourglass(raster, hourglass);
-  if (rotationAngle !== 0) rotateRaster(raster, rotationAngle);
-  else if (timer.status === "running") drawStream(raster, hourglass, streamFrameIndex);
-  else if (isPaused(timer)) drawCenteredSprite(raster, HOURGLASS_SPRITES[raster.size].pauseSymbol);
-}
 
 function getMovementEndTimeMs({ tilt, rotatedAtMs }: SandState): number {
   return Math.max(
@@ -90,8 +55,10 @@ function renderStreamClip(state: SandState, size: MatrixSize, timeMs: number): C
 /** Omits sensor readings that are stale, as on Home, or that the always-on form does not show. */
 function getDisplayedState(state: SandState, context: ModuleContext): SandState {
   const isMeasured = context.hasAccelerometer && (context.isBound || context.isScreenOpen);
-  if (!isMeasured) return { ...state, orientation: "up", tilt: null };
-  return context.displayMode === "live" ? state : { ...state, tilt: null };
+  if (isMeasured) return context.displayMode === "live" ? state : { ...state, tilt: null };
+
+  const status = isPaused(state.timer) ? "paused" : state.timer.status;
+  return { ...state, timer: { ...state.timer, status }, orientation: "up", tilt: null };
 }
 
 export function getPromptFrames(

@@ -70,8 +70,12 @@ export const sandToy: Toy<SandState> = {
     return timer.status === "running" ? getEndTimeMs(timer) : null;
   },
 
-  getSummary({ timer }, { toyConfigs, timeMs }, t) {
+  getSummary({ timer }, { toyConfigs, timeMs, hasAccelerometer }, t) {
     const { durationMin } = toyConfigs.sand.settings;
+    if (timer.status === "idle" && !hasAccelerometer) {
+      return { text: t("sand.noSensor.summary", { durationMin }) };
+    }
+
     const time = formatCountdown(getRemainingMs(timer, timeMs));
     return {
       text: t(`sand.summary.${timer.status}`, { durationMin, time }),

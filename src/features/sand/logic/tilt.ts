@@ -26,12 +26,11 @@ export function getGravityAngle(
   orientation: VerticalPose,
   timeMs: number,
 ): number {
-  const flowDirection = getFlowDirection(orientation);
-  if (!tilt) return Math.atan2(0, flowDirection);
+  if (!tilt) return orientation === "up" ? 0 : Math.PI;
 
   // Gravity along z counts towards the flow, so the sand keeps running while the phone lies flat.
   const { x, y, z } = tilt.gravity;
-  const exactAngle = Math.atan2(x, y + flowDirection * Math.abs(z));
+  const exactAngle = Math.atan2(x, y + getFlowDirection(orientation) * Math.abs(z));
   const endAngle = Math.round(exactAngle / ANGLE_STEP) * ANGLE_STEP;
   const difference = endAngle - tilt.startAngle;
   const shortestDifference = Math.atan2(Math.sin(difference), Math.cos(difference));

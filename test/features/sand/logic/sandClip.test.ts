@@ -20,6 +20,10 @@ function countGrainsByHalf({ phone }: TestDevice, axis: "x" | "y") {
   ];
 }
 
+function readPauseSymbolRow(frame: string) {
+  return formatRows(frame)[10].slice(18, 23);
+}
+
 function listSentFrames(device: TestDevice) {
   return device.outputs.flatMap(({ clip }) => clip.frames);
 }
@@ -29,8 +33,8 @@ describe("grains", () => {
     ["phone3", 0, [47, 0]],
     ["phone3", 1, [38, 9]],
     ["phone3", 4.9, [1, 46]],
-    ["phone4aPro", 1, [11, 2]],
-    ["phone4aPro", 4, [3, 10]],
+    ["phone4aPro", 1, [12, 3]],
+    ["phone4aPro", 4, [3, 12]],
   ] as const)(
     "on %s after %d of 5 minutes are split %j",
     async (model, elapsedMin, expectedCounts) => {
@@ -46,7 +50,7 @@ describe("grains", () => {
     expect(countGrainsByHalf(device, "y")).toEqual([0, 47]);
   });
 
-  it("pass the neck as time goes by", async () => {
+  it("pass the neck at 3 per 18 s", async () => {
     const device = await bindSand(await startRunningTimer(0));
 
     await advanceTime(18_000);
@@ -115,6 +119,25 @@ describe("live form", () => {
     },
   );
 
+  it("rotates the pause symbol by 90° while paused on its side", async () => {
+    const device = await bindSand(await startRunningTimer(1));
+
+    await rotatePhone(device, "side");
+
+    expect(readPauseSymbolRow(device.phone.matrix.getCurrentFrame())).toBe("aaaaa");
+  });
+
+  it("draws the pause symbol upright while the pose is not measured", async () => {
+    const device = await bindSand(await startRunningTimer(1));
+    await rotatePhone(device, "side");
+    device.phone.toyHost.unbindToy();
+    await advanceTime();
+
+    device.engine.startTestPlayback({ toyId: "sand" });
+
+    expect(readPauseSymbolRow(device.phone.matrix.getCurrentFrame())).toBe("aa.aa");
+  });
+
   it("loops the flip prompt after the alarm has ended", async () => {
     const device = await bindSand(await startRunningTimer(10));
 
@@ -141,7 +164,7 @@ describe("always-on form", () => {
     expect(formatRows(device.phone.matrix.getCurrentFrame())[6]).toBe(".....4.4..a.a");
   });
 
-  it("rests on the arrows of the flip prompt when done", async () => {
+  it("ends on the arrows frame of the flip prompt when done", async () => {
     const device = await bindSand(await startRunningTimer(10, { model: "phone4aPro" }));
 
     await advanceTime(20_000);

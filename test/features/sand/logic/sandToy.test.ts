@@ -73,6 +73,16 @@ describe("at zero", () => {
   });
 });
 
+it("keeps the remaining time across a process restart", async () => {
+  const device = await startRunningTimer(1);
+  await device.killProcess();
+  await advanceTime(2 * MINUTE_MS);
+
+  await device.restartProcess();
+
+  expect(readTimer(device)).toEqual({ status: "running", remainingMin: 2 });
+});
+
 it("ends within its duration after the wall clock is set back", async () => {
   const device = await startRunningTimer(1);
 

@@ -104,11 +104,35 @@ it("offers exact alarms while they are not allowed", async () => {
   expect(screen.getByText("Keep it on time")).toBeOnTheScreen();
 });
 
-it("explains a missing accelerometer in place of the gestures", async () => {
-  await openSand({ preparePhone: ({ sensors }) => (sensors.isPresent = false) });
+it.each(["phone4aPro", "other"] as const)("starts on a flip of the phone on %s", async (model) => {
+  const { phone } = await openSand({ model });
 
-  expect(screen.getByText("No motion sensor")).toBeOnTheScreen();
-  expect(screen.queryByText("Gestures")).toBeNull();
+  phone.sensors.rotatePhone(ATTITUDES.down);
+  await advanceAppTime(1000);
+
+  expect(screen.getByText("Running")).toBeOnTheScreen();
+});
+
+describe("without an accelerometer", () => {
+  const options: TestDeviceOptions = { preparePhone: ({ sensors }) => (sensors.isPresent = false) };
+
+  it("names the missing sensor", async () => {
+    await openSand(options);
+
+    expect(screen.getByText("No motion sensor")).toBeOnTheScreen();
+  });
+
+  it("names the missing sensor on Home", async () => {
+    await renderApp(options);
+
+    expect(screen.getByText("5 min · no motion sensor")).toBeOnTheScreen();
+  });
+
+  it("shows no gesture instructions", async () => {
+    await openSand(options);
+
+    expect(screen.queryByText(/Gestures|Flip to start/)).toBeNull();
+  });
 });
 
 describe("Home", () => {

@@ -12,7 +12,7 @@ const BLINK_DURATION_MS = 200;
 
 function renderFlipPrompt(size: MatrixSize, flowDirection: number): MatrixFrame[] {
   function drawDrainedHourglass(raster: Raster, angle: number) {
-    const gravityAngle = Math.atan2(0, flowDirection) + angle;
+    const gravityAngle = flowDirection > 0 ? angle : angle + Math.PI;
     drawHourglass(raster, { remainingGrainCount: 0, flowDirection, gravityAngle });
     rotateRaster(raster, angle);
   }

@@ -2,7 +2,7 @@ import { getCenter, type Point, type Raster } from "../../../../core/matrix/rast
 import { type MatrixSize, MAX_LEVEL } from "../../../../models/Matrix";
 import { HOURGLASS_SPRITES } from "./hourglassSprites";
 
-export const GRAIN_COUNTS: Record<MatrixSize, number> = { 25: 47, 13: 13 };
+export const GRAIN_COUNTS: Record<MatrixSize, number> = { 25: 47, 13: 15 };
 
 /** The slope of the heap below the neck, in rows per column. */
 const CONE_SLOPE = 0.55;
@@ -38,7 +38,7 @@ export function drawHeap(
   const cells = BULB_CELLS[size];
   const gravityX = bulbSign * Math.sin(gravityAngle);
   const gravityY = bulbSign * Math.cos(gravityAngle);
-  // The surface flattens as the bulb tips over.
+  // `slope` goes to 0 as gravity becomes perpendicular to the axis of the hourglass.
   const slope = gravityY * (gravityY > 0 ? CONE_SLOPE * gravityY ** 3 : CRATER_SLOPES[size]);
 
   // A typed array sorts natively, without a comparator call per pair.
