@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Card";
 import { TextField } from "../../../components/TextField";
 import { MAX_BADGE_TEXT_LENGTH } from "../../../models/Badge";
-import { normalizeBadgeText } from "../logic/badgeText";
+import { type BadgeTextError, normalizeBadgeText } from "../logic/badgeText";
 
 interface MessageFieldProps {
   value: string;
-  errorText?: string;
+  error?: BadgeTextError;
   onChangeText: (value: string) => void;
 }
 
-/** It has no `maxLength`, which would cut a pasted message without saying so. */
-export function MessageField(fieldProps: MessageFieldProps) {
+/** The input has no `maxLength` prop, which would silently truncate pasted text. */
+export function MessageField({ value, error, onChangeText }: MessageFieldProps) {
   const { t } = useTranslation();
-  const { length } = normalizeBadgeText(fieldProps.value);
+  const lengths = { length: normalizeBadgeText(value).length, maxLength: MAX_BADGE_TEXT_LENGTH };
   return (
     <Card>
       <TextField
@@ -22,8 +22,10 @@ export function MessageField(fieldProps: MessageFieldProps) {
         autoCorrect={false}
         returnKeyType="done"
         label={t("badge.editor.message")}
-        helperText={t("badge.editor.messageHint", { length, maxLength: MAX_BADGE_TEXT_LENGTH })}
-        {...fieldProps}
+        value={value}
+        helperText={t("badge.editor.messageHint", lengths)}
+        errorText={error && t(`badge.editor.errors.${error.code}`, { ...error, ...lengths })}
+        onChangeText={onChangeText}
       />
     </Card>
   );

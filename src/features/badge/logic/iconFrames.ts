@@ -9,7 +9,7 @@ import { BADGE_ICON_IDS, LARGE_ICONS, SMALL_ICONS } from "./art/iconSprites";
 export type RenderContext = Pick<SharedContext, "drawings" | "matrixSize">;
 
 const MIN_ICON_DURATION_MS = 1200;
-/** A drawing can last 48 s, which would hide the text from someone who is passing by. */
+/** A drawing can last up to 48 s, and the text is hidden while it plays. */
 const MAX_ICON_DURATION_MS = 4000;
 
 /** Returns the default icon when `iconId` is not built in. */
@@ -33,7 +33,7 @@ export function renderIconStill(
   );
 }
 
-/** Renders the icon's share of an alternation. A short drawing repeats; a long one plays faster. */
+/** Renders the icon phase of an alternation. A short drawing repeats; a long one plays faster. */
 export function renderIconFrames(iconId: string, context: RenderContext): MatrixFrame[] {
   const drawing = context.drawings.get(iconId);
   if (!drawing || drawing.frames.length === 1) return [renderIconStill(iconId, context)];

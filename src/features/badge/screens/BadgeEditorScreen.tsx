@@ -1,19 +1,10 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { useAtomValue } from "jotai";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
-import { v4 as createUuid } from "uuid";
+import { Keyboard, type ScrollView } from "react-native";
 
-import { customBadgesAtom } from "../../../atoms/collectionAtoms";
 import { PillButton } from "../../../components/PillButton";
 import { ScrollScreen } from "../../../components/ScrollScreen";
-import { isShallowEqual } from "../../../core/isShallowEqual";
-import {
-  type CustomBadge,
-  DEFAULT_BADGE_ICON_ID,
-  MAX_BADGE_TEXT_LENGTH,
-} from "../../../models/Badge";
 import type { StackRoutes } from "../../../models/Routes";
 import { DeleteBadgeAction } from "../components/DeleteBadgeAction";
 import { DiscardGuard } from "../components/DiscardGuard";
@@ -21,59 +12,59 @@ import { DraftPreview } from "../components/DraftPreview";
 import { IconPicker } from "../components/IconPicker";
 import { MessageField } from "../components/MessageField";
 import { useBadgeActions } from "../hooks/useBadgeActions";
-import { findBadgeTextError, normalizeBadgeText } from "../logic/badgeText";
+import { useBadgeDraft } from "../hooks/useBadgeDraft";
+import { findBadgeTextError } from "../logic/badgeText";
 
 type BadgeEditorScreenProps = NativeStackScreenProps<StackRoutes, "badgeEditor">;
 
-function createEmptyBadge(): CustomBadge {
-  return { id: createUuid(), text: "", iconId: DEFAULT_BADGE_ICON_ID };
-}
-
 export function BadgeEditorScreen({ navigation, route }: BadgeEditorScreenProps) {
+  const { badgeId } = route.params;
   const { t } = useTranslation();
   const { saveBadge, deleteBadge } = useBadgeActions();
-  const savedBadge = useAtomValue(customBadgesAtom).find(({ id }) => id === route.params.badgeId);
+  const { badge, savedBadge, isDirty, inputText, setInputText, setIconId } = useBadgeDraft(badgeId);
   const scrollViewRef = useRef<ScrollView>(null);
-  const [initialBadge] = useState(savedBadge ?? createEmptyBadge);
-  const [input, setInput] = useState(initialBadge.text);
-  const [iconId, setIconId] = useState(initialBadge.iconId);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
+  const error = findBadgeTextError(badge.text);
+  const isErrorVisible = error !== null && (hasSubmitted || error.code !== "empty");
 
-  // Leaving waits for the render in which `DiscardGuard` no longer blocks it.
+  // `goBack` has to follow the render in which `DiscardGuard` stops blocking it.
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
 
-  const badge = { id: initialBadge.id, text: normalizeBadgeText(input), iconId };
-  const error = findBadgeTextError(badge.text);
-  const errorText =
-    error && (hasSubmitted || error.code !== "empty")
-      ? t(`badge.editor.errors.${error.code}`, { ...error, maxLength: MAX_BADGE_TEXT_LENGTH })
-      : undefined;
-
   async function submitBadge() {
+    // On a short screen the keyboard covers the error message.
+    Keyboard.dismiss();
     setHasSubmitted(true);
     if (error) scrollViewRef.current?.scrollTo({ y: 0 });
     else setIsFinished(await saveBadge(badge));
   }
 
-  function removeBadge() {
+  function confirmDeletion() {
     deleteBadge(badge.id);
     setIsFinished(true);
   }
 
+  const deleteAction = badgeId !== undefined && savedBadge && (
+    <DeleteBadgeAction text={savedBadge.text} onDelete={confirmDeletion} />
+  );
+
   return (
     <ScrollScreen
       scrollViewRef={scrollViewRef}
-      title={t(route.params.badgeId ? "badge.editor.editTitle" : "badge.custom.create")}
-      actions={savedBadge && <DeleteBadgeAction text={savedBadge.text} onDelete={removeBadge} />}
+      title={t(badgeId === undefined ? "badge.custom.create" : "badge.editor.editTitle")}
+      actions={deleteAction}
       footer={<PillButton label={t("common.save")} onPress={submitBadge} />}
     >
-      <DraftPreview text={badge.text} iconId={iconId} />
-      <MessageField value={input} errorText={errorText} onChangeText={setInput} />
-      <IconPicker iconId={iconId} onSelect={setIconId} />
-      <DiscardGuard isDirty={!isFinished && !isShallowEqual(badge, initialBadge)} />
+      <DraftPreview text={badge.text} iconId={badge.iconId} />
+      <MessageField
+        value={inputText}
+        error={isErrorVisible ? error : undefined}
+        onChangeText={setInputText}
+      />
+      <IconPicker iconId={badge.iconId} onSelect={setIconId} />
+      <DiscardGuard isDirty={isDirty && !isFinished} />
     </ScrollScreen>
   );
 }

@@ -7,6 +7,7 @@ it.each([
   ["back in 5", "BACK IN 5"],
   ["  on   air ", "ON AIR"],
   ["on\u00a0air\u200b\n", "ON AIR"],
+  ["\u202alun\u00adch\u202c", "LUNCH"],
 ])("normalises %j to %j", (input, expectedText) => {
   expect(normalizeBadgeText(input)).toBe(expectedText);
 });

@@ -107,7 +107,7 @@ describe("live", () => {
 });
 
 describe("always-on", () => {
-  it("rests on the icon after the scroll", async () => {
+  it("holds the icon frame after the scroll", async () => {
     const { phone } = await bindBadge("faceDown", { isAlwaysOn: true });
 
     await advanceTime(30_000);
@@ -150,7 +150,7 @@ describe("always-on", () => {
     expect(await countScrolls(device, 5 * MINUTE_MS)).toBe(5);
   });
 
-  it("goes dark on the first tick that is not face-down", async () => {
+  it("clears the matrix on the first tick that is not face-down", async () => {
     const { phone } = await bindBadge("faceDown", { isAlwaysOn: true });
 
     phone.sensors.rotatePhone(ATTITUDES.up);

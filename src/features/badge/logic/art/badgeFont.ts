@@ -2,7 +2,7 @@ import { parseFont } from "../../../../core/matrix/font";
 
 export const BADGE_FONT_HEIGHT = 7;
 
-/** H, N, M and W differ in width as well as in shape, so that they stay distinct at a distance. */
+/** H is 4 columns wide, N is 5, and M and W are 7, so that they stay distinct at a distance. */
 export const BADGE_FONT = parseFont([
   [
     "ABCDEFGHIJKLM",
