@@ -36,7 +36,7 @@ it("draws the ring from a manual latitude and longitude after the denial", async
 
   const rows = formatRows(phone.matrix.getCurrentFrame());
   expect({ noon: rows[0], midnight: rows[24] }).toEqual({
-    noon: ".........9999999.........",
+    noon: ".........7777777.........",
     midnight: ".........2222222.........",
   });
 });

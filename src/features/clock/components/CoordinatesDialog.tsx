@@ -60,7 +60,7 @@ export function CoordinatesDialog({ initialLocation, onSubmit, onCancel }: Coord
           // "decimal-pad" has no minus key.
           keyboardType="numeric"
           label={t(`clock.coordinates.${axis}.label`)}
-          value={texts[axis]}
+          defaultValue={texts[axis]}
           helperText={t(`clock.coordinates.${axis}.helper`)}
           errorText={getErrorText(axis)}
           onChangeText={(text) => setTexts({ ...texts, [axis]: text })}

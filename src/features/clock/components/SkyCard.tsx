@@ -27,15 +27,15 @@ function SunEvent({ name, timeMs }: { name: SunEventName; timeMs: number | null 
     timeMs === null ? t("clock.sky.noEvent") : formatSunEventTime(timeMs, uses24HourClock);
   return (
     <View accessible aria-label={`${label}, ${time}`} style={styles.event}>
-      <Icon source={EVENT_ICONS[name]} size={28} color={DIAL_COLORS.daylight} />
-      <View>
+      <View style={styles.eventName}>
+        <Icon source={EVENT_ICONS[name]} size={22} color={DIAL_COLORS.daylight} />
         <Text variant="bodyMedium" style={styles.label}>
           {label}
         </Text>
-        <Text variant="titleLarge" style={styles.time}>
-          {time}
-        </Text>
       </View>
+      <Text variant="titleLarge" style={styles.time}>
+        {time}
+      </Text>
     </View>
   );
 }
@@ -66,14 +66,9 @@ export function SkyCard({ timeMs, location }: { timeMs: number; location: Coordi
 }
 
 const styles = StyleSheet.create({
-  events: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-evenly",
-    gap: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
-  event: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  events: { flexDirection: "row", paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  event: { flex: 1, alignItems: "center" },
+  eventName: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   label: { color: DIAL_COLORS.secondaryText },
   time: { color: DIAL_COLORS.text },
 });

@@ -4,8 +4,8 @@ import Svg, { Circle, G, Path, Text } from "react-native-svg";
 
 import type { Coordinates } from "../../../models/Coordinates";
 import { fontFamilies } from "../../../theme/fonts";
-import { isDaylight, sampleDaylight } from "../logic/daylight";
-import { getDayFraction } from "../logic/wallClock";
+import { isDaylight } from "../logic/daylight";
+import { getDayFraction, getTimeOfDayMs } from "../logic/wallClock";
 import { buildTickPath, getDialPoint, listEvenFractions } from "./dialGeometry";
 import { DialMarker } from "./DialMarker";
 import { DIAL_COLORS } from "./skyColors";
@@ -42,9 +42,10 @@ interface SunDialProps {
 
 export function SunDial({ timeMs, location, uses24HourClock, title, caption }: SunDialProps) {
   const { t } = useTranslation();
-  const samples = sampleDaylight(timeMs, location, TICK_FRACTIONS);
-  const dayTicks = TICK_FRACTIONS.filter((_, index) => samples[index]);
-  const nightTicks = TICK_FRACTIONS.filter((_, index) => !samples[index]);
+  const dayTicks = TICK_FRACTIONS.filter((dayFraction) =>
+    isDaylight(getTimeOfDayMs(timeMs, dayFraction), location),
+  );
+  const nightTicks = TICK_FRACTIONS.filter((dayFraction) => !dayTicks.includes(dayFraction));
 
   return (
     <View accessible role="img" aria-label={t("clock.sky.dialLabel", { title, caption })}>

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { isShallowEqual } from "../../../core/isShallowEqual";
+import { logError } from "../../../core/logError";
 import { useServices } from "../../../hooks/useEngine";
 import { useIsScreenActive } from "../../../hooks/useIsScreenActive";
 import { usePermissions } from "../../../hooks/usePermissions";
@@ -10,7 +11,7 @@ const REFRESH_INTERVAL_MS = 15_000;
 
 /**
  * Stores the phone's last known location while the screen is active, because Android gives none to
- * a closed app. The stored location stays when the phone has none.
+ * a closed app. The stored location stays when the phone has none or the read fails.
  */
 export function useLocationRefresh(): void {
   const { location } = useServices();
@@ -23,9 +24,13 @@ export function useLocationRefresh(): void {
     if (!shouldRefresh) return undefined;
 
     async function refreshLocation() {
-      const coordinates = await location.getLastKnownLocation();
-      if (coordinates && !isShallowEqual(coordinates, lastKnownLocation)) {
-        updateSettings({ lastKnownLocation: coordinates });
+      try {
+        const coordinates = await location.getLastKnownLocation();
+        if (coordinates && !isShallowEqual(coordinates, lastKnownLocation)) {
+          updateSettings({ lastKnownLocation: coordinates });
+        }
+      } catch (error) {
+        logError("Reading the last known location failed", error);
       }
     }
 

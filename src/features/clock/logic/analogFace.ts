@@ -10,51 +10,52 @@ import {
   type Raster,
   setPixel,
 } from "../../../core/matrix/raster";
-import { drawDisc } from "../../../core/matrix/shapes";
+import { drawCenteredSprite, parseSprite, type Sprite } from "../../../core/matrix/sprite";
 import { type Clip, type MatrixSize, MAX_LEVEL } from "../../../models/Matrix";
+import { drawRimDot } from "./rim";
 import { getDayFraction } from "./wallClock";
 
-/** Lengths are in pixels. */
-interface Hand {
+/** Lengths and widths are in pixels. */
+interface Mark {
   length: number;
-  width: number;
   level: number;
+}
+
+interface Hand extends Mark {
+  width: number;
 }
 
 interface FaceLayout {
   hourHand: Hand;
   minuteHand: Hand;
-  markRadius: number;
-  hourMarkLevel: number;
-  quarterMarkLevel: number;
-  secondOrbitRadius: number;
-  secondDotRadius: number;
+  hourMark: Mark;
+  quarterMark: Mark;
+  /** Shows where the hands meet, so that opposite hands do not read as one line. */
+  hub?: Sprite;
 }
 
-/** At size 25 the hands differ in width. Size 13 has no room for that, so they differ in level. */
 const LAYOUTS: Record<MatrixSize, FaceLayout> = {
   25: {
-    hourHand: { length: 5.4, width: 2.1, level: MAX_LEVEL },
-    minuteHand: { length: 10, width: 1.1, level: MAX_LEVEL },
-    markRadius: 12,
-    hourMarkLevel: 5,
-    quarterMarkLevel: 11,
-    secondOrbitRadius: 11.2,
-    secondDotRadius: 1,
+    hourHand: { length: 5.7, width: 2, level: MAX_LEVEL },
+    minuteHand: { length: 9.2, width: 1.1, level: MAX_LEVEL },
+    hourMark: { length: 1, level: 7 },
+    quarterMark: { length: 2, level: 10 },
+    hub: parseSprite(`
+      232
+      303
+      232
+    `),
   },
   13: {
-    hourHand: { length: 3, width: 1.3, level: MAX_LEVEL },
-    minuteHand: { length: 5.2, width: 1, level: 10 },
-    markRadius: 6,
-    hourMarkLevel: 2,
-    quarterMarkLevel: 6,
-    secondOrbitRadius: 5.7,
-    secondDotRadius: 0.7,
+    hourHand: { length: 2.9, width: 1.05, level: MAX_LEVEL },
+    minuteHand: { length: 4.8, width: 1, level: 10 },
+    hourMark: { length: 1, level: 3 },
+    quarterMark: { length: 1, level: 6 },
   },
 };
 
 /** The distance, in pixels, over which a hand's edge fades. A whole pixel looks blurred. */
-const EDGE_WIDTH = 0.6;
+const EDGE_WIDTH = 0.3;
 
 /** The minute hand's tip moves 0.03 pixels in this time, so the hands are drawn once per clip. */
 const CLIP_DURATION_MS = 2000;
@@ -86,17 +87,24 @@ function drawHand(raster: Raster, { length, width, level }: Hand, turnFraction: 
   }
 }
 
-function drawFace(raster: Raster, timeMs: number): void {
-  const layout = LAYOUTS[raster.size];
-  for (let hour = 0; hour < 12; hour++) {
-    const { x, y } = getPolarPoint(raster.size, hour / 12, layout.markRadius);
-    const level = hour % 3 === 0 ? layout.quarterMarkLevel : layout.hourMarkLevel;
+function drawMark(raster: Raster, { length, level }: Mark, turnFraction: number): void {
+  const rimRadius = (raster.size - 1) / 2;
+  for (let inset = 0; inset < length; inset++) {
+    const { x, y } = getPolarPoint(raster.size, turnFraction, rimRadius - inset);
     setPixel(raster, Math.round(x), Math.round(y), level);
+  }
+}
+
+function drawFace(raster: Raster, timeMs: number): void {
+  const { hourHand, minuteHand, hourMark, quarterMark, hub } = LAYOUTS[raster.size];
+  for (let hour = 0; hour < 12; hour++) {
+    drawMark(raster, hour % 3 === 0 ? quarterMark : hourMark, hour / 12);
   }
 
   const dayFraction = getDayFraction(timeMs);
-  drawHand(raster, layout.hourHand, dayFraction * 2);
-  drawHand(raster, layout.minuteHand, dayFraction * 24);
+  drawHand(raster, hourHand, dayFraction * 2);
+  drawHand(raster, minuteHand, dayFraction * 24);
+  if (hub) drawCenteredSprite(raster, hub);
 }
 
 /** The face without the second dot. */
@@ -105,7 +113,6 @@ export function renderAnalogStill(size: MatrixSize, timeMs: number): Clip {
 }
 
 export function renderAnalogAnimation(size: MatrixSize, timeMs: number): Clip {
-  const { secondOrbitRadius, secondDotRadius } = LAYOUTS[size];
   const face = createRaster(size);
   drawFace(face, timeMs);
 
@@ -115,14 +122,8 @@ export function renderAnalogAnimation(size: MatrixSize, timeMs: number): Clip {
   };
   const frames = renderFrames(size, timing, (raster, frameIndex) => {
     const frameTimeMs = timeMs + frameIndex * LIVE_FRAME_DURATION_MS;
-    const turnFraction = (frameTimeMs % millisecondsInMinute) / millisecondsInMinute;
     raster.levels.set(face.levels);
-    drawDisc(
-      raster,
-      getPolarPoint(size, turnFraction, secondOrbitRadius),
-      secondDotRadius,
-      MAX_LEVEL,
-    );
+    drawRimDot(raster, (frameTimeMs % millisecondsInMinute) / millisecondsInMinute);
   });
   return { frames, shouldLoop: false, startsAtMs: timeMs, expiresAtMs: timeMs + CLIP_DURATION_MS };
 }

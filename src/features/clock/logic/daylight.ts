@@ -2,7 +2,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { getPosition, getTimes } from "suncalc";
 
 import type { Coordinates } from "../../../models/Coordinates";
-import { getTimesOfDayMs } from "./wallClock";
+import { getTimeOfDayMs } from "./wallClock";
 
 /**
  * Zenith 90.833°, as `getPosition` reports it: it adds 0.484° of refraction to every altitude below
@@ -11,7 +11,6 @@ import { getTimesOfDayMs } from "./wallClock";
 const SUNRISE_ALTITUDE_DEGREES = -0.833 + 0.484;
 const GOLDEN_HOUR_ALTITUDE_DEGREES = 6;
 const TWILIGHT_ALTITUDE_DEGREES = -8;
-const MAX_ALTITUDE_DEGREES_PER_MS = 360 / millisecondsInDay;
 
 export const SUN_EVENT_NAMES = ["sunrise", "sunset"] as const;
 export type SunEventName = (typeof SUN_EVENT_NAMES)[number];
@@ -28,46 +27,21 @@ function getSunAltitude(timeMs: number, { lat, lon }: Coordinates): number {
   return getPosition(new Date(timeMs), lat, lon).altitude;
 }
 
-function isSunUp(altitude: number): boolean {
-  return altitude > SUNRISE_ALTITUDE_DEGREES;
-}
-
 /** Uses the sun's altitude at that instant, so no date, time zone or latitude is a special case. */
 export function isDaylight(timeMs: number, location: Coordinates): boolean {
-  return isSunUp(getSunAltitude(timeMs, location));
-}
-
-/**
- * Returns `isDaylight` at each wall-clock fraction of the local date of `timeMs`. A result is reused
- * until the sun could have reached the horizon, so ascending `dayFractions` are fastest.
- */
-export function sampleDaylight(
-  timeMs: number,
-  location: Coordinates,
-  dayFractions: readonly number[],
-): boolean[] {
-  let altitude = 0;
-  let computedAtMs = -Infinity;
-  return getTimesOfDayMs(timeMs, dayFractions).map((sampleMs) => {
-    const maxAltitudeChange = Math.abs(sampleMs - computedAtMs) * MAX_ALTITUDE_DEGREES_PER_MS;
-    if (maxAltitudeChange >= Math.abs(altitude - SUNRISE_ALTITUDE_DEGREES)) {
-      altitude = getSunAltitude(sampleMs, location);
-      computedAtMs = sampleMs;
-    }
-    return isSunUp(altitude);
-  });
+  return getSunAltitude(timeMs, location) > SUNRISE_ALTITUDE_DEGREES;
 }
 
 export function getSkyPhase(timeMs: number, location: Coordinates): SkyPhase {
   const altitude = getSunAltitude(timeMs, location);
   if (altitude > GOLDEN_HOUR_ALTITUDE_DEGREES) return "day";
-  if (isSunUp(altitude)) return "goldenHour";
+  if (altitude > SUNRISE_ALTITUDE_DEGREES) return "goldenHour";
   return altitude > TWILIGHT_ALTITUDE_DEGREES ? "twilight" : "night";
 }
 
 /** Returns the solar day around 12:00 on the local date of `timeMs`. It may end after midnight. */
 export function getSolarDay(timeMs: number, { lat, lon }: Coordinates): SolarDay {
-  const [noonMs] = getTimesOfDayMs(timeMs, [0.5]);
+  const noonMs = getTimeOfDayMs(timeMs, 0.5);
   const times = getTimes(new Date(noonMs), lat, lon);
   const sunrise = times.sunrise?.getTime() ?? null;
   const sunset = times.sunset?.getTime() ?? null;

@@ -12,15 +12,9 @@ export function getDayFraction(timeMs: number): number {
 }
 
 /**
- * Returns the epoch time of each wall-clock fraction on the local date of `timeMs`. Offsets from
- * midnight would be an hour out on the day of a DST change.
+ * Returns the epoch time of the wall-clock `dayFraction` on the local date of `timeMs`. An offset
+ * from midnight would be an hour out on the day of a DST change.
  */
-export function getTimesOfDayMs(timeMs: number, dayFractions: readonly number[]): number[] {
-  const date = new Date(timeMs);
-  const year = date.getFullYear();
-  const month = date.getMonth();
-  const day = date.getDate();
-  return dayFractions.map((dayFraction) =>
-    new Date(year, month, day, 0, Math.round(dayFraction * minutesInDay)).getTime(),
-  );
+export function getTimeOfDayMs(timeMs: number, dayFraction: number): number {
+  return new Date(timeMs).setHours(0, Math.round(dayFraction * minutesInDay), 0, 0);
 }

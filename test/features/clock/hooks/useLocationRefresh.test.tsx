@@ -4,6 +4,7 @@ import { Provider } from "jotai";
 import { useLocationRefresh } from "../../../../src/features/clock/hooks/useLocationRefresh";
 import { EngineContext } from "../../../../src/hooks/useEngine";
 import type { ClockSettings } from "../../../../src/models/toys/ClockSettings";
+import { consumeErrorLogs } from "../../../helpers/errorLogs";
 import { advanceAppTime, performAction } from "../../../helpers/renderApp";
 import { startDevice } from "../../../helpers/TestDevice";
 
@@ -54,6 +55,15 @@ it("keeps the stored location when the phone no longer has one", async () => {
   await advanceAppTime(15_000);
 
   expect(device.getSettings("clock").lastKnownLocation).toEqual(LONDON);
+});
+
+it("logs a failed read", async () => {
+  const device = await mountHook();
+
+  jest.spyOn(device.phone.location, "getLastKnownLocation").mockRejectedValue(new Error("Refused"));
+  await advanceAppTime(15_000);
+
+  expect(consumeErrorLogs()).toEqual(["Reading the last known location failed"]);
 });
 
 it("reads no location in the background", async () => {

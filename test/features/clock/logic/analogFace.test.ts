@@ -13,13 +13,13 @@ function renderRows(size: MatrixSize, time: string) {
   return formatRows(renderAnalogStill(size, parseTime(time)).frames[0].levels);
 }
 
-it("draws a wide hour hand and a thin minute hand at size 25", () => {
+it("draws a wide hour hand and a thin minute hand from a hub at size 25", () => {
   expect(renderRows(25, "03:00").slice(9, 15)).toEqual([
     "............f............",
     "............f............",
-    "............f999995......",
-    "b..........9fffffff.....b",
-    "............9999995......",
+    "...........afa88885......",
+    "aa.........f.ffffff....aa",
+    "...........afa88885......",
     ".........................",
   ]);
 });
@@ -27,23 +27,24 @@ it("draws a wide hour hand and a thin minute hand at size 25", () => {
 it("draws a bright hour hand and a dimmer minute hand at size 13", () => {
   expect(renderRows(13, "03:00").slice(0, 7)).toEqual([
     "......6......",
-    "...2..a..2...",
+    "...3..a..3...",
     "......a......",
-    ".2....a....2.",
+    ".3....a....3.",
     "......a......",
     "......a......",
     "6.....ffff..6",
   ]);
 });
 
-it("shares a slanted hand between neighbouring pixels", () => {
-  expect(renderRows(25, "06:01")[7]).toBe("............89...........");
+it("anti-aliases a slanted hand", () => {
+  expect(renderRows(25, "06:01")[7]).toBe("............9b...........");
 });
 
 it.each([
-  ["00:00:15", { x: 23, y: 12 }],
-  ["00:00:30", { x: 12, y: 23 }],
-  ["00:00:45", { x: 1, y: 12 }],
+  ["00:00:00", { x: 12, y: 0 }],
+  ["00:00:15", { x: 24, y: 12 }],
+  ["00:00:30", { x: 12, y: 24 }],
+  ["00:00:45", { x: 0, y: 12 }],
 ])("at %s has the second dot at %j", (time, { x, y }) => {
   const { frames } = renderAnalogAnimation(25, parseTime(time));
 
@@ -51,7 +52,7 @@ it.each([
 });
 
 it("omits the second dot from the still", () => {
-  expect(renderRows(25, "00:00:15")[12][23]).toBe(".");
+  expect(renderRows(25, "00:00:15")[11][24]).toBe(".");
 });
 
 it("changes no pixel by more than one level between frames", () => {

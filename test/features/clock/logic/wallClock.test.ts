@@ -1,7 +1,7 @@
 import {
   floorToMinute,
   getDayFraction,
-  getTimesOfDayMs,
+  getTimeOfDayMs,
 } from "../../../../src/features/clock/logic/wallClock";
 import { setTimeZone } from "../../../helpers/timeZone";
 
@@ -16,13 +16,16 @@ it.each([
   expect(getDayFraction(Date.parse(isoTime))).toBe(expectedFraction);
 });
 
-it("puts noon 11 hours after midnight on the day DST starts", () => {
+it.each([
+  [0, "2026-03-08T05:00Z"],
+  [0.5, "2026-03-08T16:00Z"],
+  [1, "2026-03-09T04:00Z"],
+])("maps the day fraction %d to %s on the day DST starts", (dayFraction, expectedTime) => {
   setTimeZone("America/New_York");
 
-  expect(getTimesOfDayMs(Date.parse("2026-03-08T20:00Z"), [0, 0.5])).toEqual([
-    Date.parse("2026-03-08T05:00Z"),
-    Date.parse("2026-03-08T16:00Z"),
-  ]);
+  expect(getTimeOfDayMs(Date.parse("2026-03-08T20:00Z"), dayFraction)).toBe(
+    Date.parse(expectedTime),
+  );
 });
 
 it("floors within the hour that repeats when DST ends", () => {
