@@ -13,6 +13,7 @@ async function addLongestName(preview: Preview) {
   await openContactPicker(preview);
   await preview.pressRow(LONGEST_NAME);
   await preview.waitForHeading(LONGEST_NAME);
+  await preview.getText("Alert added").waitFor({ state: "hidden" });
 }
 
 function createPickerScene(name: string, addressBookOption: string): Scene {

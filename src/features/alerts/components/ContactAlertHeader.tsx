@@ -4,7 +4,7 @@ import { Text } from "react-native-paper";
 
 import { LoopPreview } from "../../../components/matrix/LoopPreview";
 import { SecondaryText } from "../../../components/SecondaryText";
-import { type ContactAlert, DEFAULT_CONTACT_ANIMATION_ID } from "../../../models/Alert";
+import type { ContactAlert } from "../../../models/Alert";
 import { spacing } from "../../../theme/spacing";
 import { useAlertAnimation } from "../hooks/useAlertAnimation";
 import { formatPhoneNumbers } from "../logic/contactAlerts";
@@ -15,7 +15,7 @@ const PREVIEW_HEIGHT_RATIO = 0.21;
 export function ContactAlertHeader({ alert }: { alert: ContactAlert }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { name, frames } = useAlertAnimation(alert.animationId, DEFAULT_CONTACT_ANIMATION_ID);
+  const { name, frames } = useAlertAnimation(alert);
 
   return (
     <View style={styles.header}>

@@ -4,13 +4,13 @@ import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { LoopPreview } from "../../../components/matrix/LoopPreview";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
-import { type ContactAlert, DEFAULT_CONTACT_ANIMATION_ID } from "../../../models/Alert";
+import type { ContactAlert } from "../../../models/Alert";
 import { useAlertAnimation } from "../hooks/useAlertAnimation";
 
 export function ContactAlertRow({ alert }: { alert: ContactAlert }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { name, frames } = useAlertAnimation(alert.animationId, DEFAULT_CONTACT_ANIMATION_ID);
+  const { name, frames } = useAlertAnimation(alert);
 
   const hasNumber = alert.phoneNumbers.length > 0;
   const summary =

@@ -1,6 +1,7 @@
 import { useAtom } from "jotai";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Avatar, useTheme } from "react-native-paper";
 import { v4 as createUuid } from "uuid";
 
@@ -30,13 +31,21 @@ export const ContactRow = memo(({ contact }: { contact: Contact }) => {
       : t("alerts.picker.alreadyAddedAs", { label: existingAlert.displayLabel });
   }
 
+  async function addAlert() {
+    const alert = createContactAlert(createUuid(), contact);
+    navigation.replace("contactAlert", { alertId: alert.id });
+    const isSaved = await updateAlerts((currentAlerts) => [...currentAlerts, alert]);
+    if (isSaved) showSnackbar(t("alerts.contactAlert.added"));
+  }
+
   function selectContact() {
+    // A second press can arrive before the list is unmounted.
+    if (!navigation.isFocused()) return;
+
     if (existingAlert) {
       navigation.replace("contactAlert", { alertId: existingAlert.id });
     } else if (hasNumber) {
-      const alert = createContactAlert(createUuid(), contact);
-      updateAlerts((currentAlerts) => [...currentAlerts, alert]);
-      navigation.replace("contactAlert", { alertId: alert.id });
+      addAlert();
     } else {
       showSnackbar(t("alerts.picker.noNumberExplanation", { label: contact.displayLabel }));
     }
@@ -53,6 +62,7 @@ export const ContactRow = memo(({ contact }: { contact: Contact }) => {
           size={44}
           label={truncateText(contact.displayLabel.trim(), 1).toUpperCase()}
           maxFontSizeMultiplier={1.3}
+          labelStyle={styles.initial}
           color={hasNumber ? colors.onPrimaryContainer : colors.onSurfaceVariant}
           style={{ backgroundColor: hasNumber ? colors.primaryContainer : colors.surfaceVariant }}
         />
@@ -60,4 +70,8 @@ export const ContactRow = memo(({ contact }: { contact: Contact }) => {
       onPress={selectContact}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  initial: { fontSize: 20, lineHeight: 28 },
 });

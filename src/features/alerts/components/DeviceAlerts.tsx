@@ -1,11 +1,10 @@
 import { useAtomValue } from "jotai";
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { deviceAlertsAtom } from "../../../atoms/collectionAtoms";
 import { LoadingState } from "../../../components/LoadingState";
 import { useServices } from "../../../hooks/useEngine";
-import { useDeviceQuery } from "../hooks/useDeviceQuery";
+import { useBluetoothStatus } from "../hooks/useBluetoothStatus";
 import { listDevices } from "../logic/deviceAlerts";
 import { AlertsEmptyState } from "./AlertsEmptyState";
 import { DeviceList } from "./DeviceList";
@@ -15,14 +14,7 @@ export function DeviceAlerts() {
   const { t } = useTranslation();
   const { bluetooth } = useServices();
   const alerts = useAtomValue(deviceAlertsAtom);
-  const readBluetoothState = useCallback(
-    async () => ({
-      isEnabled: await bluetooth.isBluetoothEnabled(),
-      pairedDevices: await bluetooth.getPairedDevices(),
-    }),
-    [bluetooth],
-  );
-  const query = useDeviceQuery(readBluetoothState);
+  const query = useBluetoothStatus();
 
   if (query.status === "loading") return <LoadingState />;
   if (!query.value) {

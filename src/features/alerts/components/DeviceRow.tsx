@@ -6,7 +6,7 @@ import { ListRow } from "../../../components/ListRow";
 import { LoopPreview } from "../../../components/matrix/LoopPreview";
 import { MatrixStill } from "../../../components/matrix/MatrixStill";
 import { type BuiltInAnimationId, renderBuiltInAnimation } from "../../../core/matrix/animations";
-import { DEFAULT_DEVICE_ANIMATION_ID, type DeviceAlert } from "../../../models/Alert";
+import type { DeviceAlert } from "../../../models/Alert";
 import { useAlertAnimation } from "../hooks/useAlertAnimation";
 import { useTestAlert } from "../hooks/useTestAlert";
 import { createBluetoothEffect } from "../logic/alertOneShots";
@@ -47,7 +47,7 @@ function RowWithoutAlert({ device: { category, label }, onPress }: DeviceRowProp
 
 function RowWithAlert({ device, alert, onPress }: DeviceRowProps & { alert: DeviceAlert }) {
   const { t } = useTranslation();
-  const { name, frames } = useAlertAnimation(alert.animationId, DEFAULT_DEVICE_ANIMATION_ID);
+  const { name, frames } = useAlertAnimation(alert);
   const testAlert = useTestAlert(bluetoothModule, createBluetoothEffect);
 
   return (

@@ -1,6 +1,8 @@
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 
+import { deviceProfileAtom } from "../../../atoms/deviceAtoms";
 import { Card } from "../../../components/Card";
 import { ExactAlarmNotice } from "../../../components/ExactAlarmNotice";
 import { SecondaryText } from "../../../components/SecondaryText";
@@ -14,6 +16,9 @@ interface ReminderFieldProps {
 
 export function ReminderField({ reminderMin, onChange }: ReminderFieldProps) {
   const { t } = useTranslation();
+  const { model } = useAtomValue(deviceProfileAtom);
+  // A phone without a matrix reminds only while the app is open.
+  const needsExactAlarm = reminderMin > 0 && model !== "other";
   const title = t("alerts.contactAlert.reminder");
   const options = REMINDER_INTERVALS_MIN.map((minutes) => ({
     value: minutes,
@@ -39,7 +44,7 @@ export function ReminderField({ reminderMin, onChange }: ReminderFieldProps) {
             : t("alerts.contactAlert.reminderOffDetail")}
         </SecondaryText>
       </Card>
-      {reminderMin > 0 && <ExactAlarmNotice message={t("alerts.contactAlert.exactAlarm")} />}
+      {needsExactAlarm && <ExactAlarmNotice message={t("alerts.contactAlert.exactAlarm")} />}
     </>
   );
 }

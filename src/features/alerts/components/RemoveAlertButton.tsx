@@ -17,7 +17,7 @@ export function RemoveAlertButton({ alert }: { alert: ContactAlert }) {
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function removeAlert() {
-    navigation.goBack();
+    navigation.popTo("alerts");
     const isSaved = await updateAlerts((alerts) => alerts.filter(({ id }) => id !== alert.id));
     if (isSaved) showSnackbar(t("alerts.contactAlert.removed"));
   }

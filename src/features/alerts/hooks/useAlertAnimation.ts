@@ -3,17 +3,17 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { matrixSizeAtom } from "../../../atoms/deviceAtoms";
-import { type BuiltInAnimationId, renderBuiltInAnimation } from "../../../core/matrix/animations";
+import { renderBuiltInAnimation } from "../../../core/matrix/animations";
 import { type NamedAnimation, useAnimation } from "../../../hooks/useAnimation";
+import type { ContactAlert, DeviceAlert } from "../../../models/Alert";
+import { getDefaultAnimationId } from "../logic/alertOneShots";
 
 /** The animation that an alert plays: its own, or the default when its drawing cannot be read. */
-export function useAlertAnimation(
-  animationId: string,
-  defaultId: BuiltInAnimationId,
-): NamedAnimation {
+export function useAlertAnimation(alert: ContactAlert | DeviceAlert): NamedAnimation {
   const { t } = useTranslation();
   const size = useAtomValue(matrixSizeAtom);
-  const animation = useAnimation(animationId);
+  const defaultId = getDefaultAnimationId(alert);
+  const animation = useAnimation(alert.animationId);
   const ownFrames = animation?.frames;
   const frames = useMemo(
     () => ownFrames ?? renderBuiltInAnimation(defaultId, size),

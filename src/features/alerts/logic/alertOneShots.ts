@@ -17,15 +17,23 @@ export function canPlayAlerts({ profile, isAppVisible }: SharedContext): boolean
   return profile.model !== "other" || isAppVisible;
 }
 
-function renderContactFrames(alert: ContactAlert, context: SharedContext): readonly MatrixFrame[] {
+/** The animation that replaces the alert's drawing when that cannot be read. */
+export function getDefaultAnimationId(alert: ContactAlert | DeviceAlert) {
+  return "contactKey" in alert ? DEFAULT_CONTACT_ANIMATION_ID : DEFAULT_DEVICE_ANIMATION_ID;
+}
+
+function renderAlertFrames(
+  alert: ContactAlert | DeviceAlert,
+  { drawings, matrixSize }: SharedContext,
+): readonly MatrixFrame[] {
   return (
-    renderAnimation(alert.animationId, context.drawings, context.matrixSize) ??
-    renderBuiltInAnimation(DEFAULT_CONTACT_ANIMATION_ID, context.matrixSize)
+    renderAnimation(alert.animationId, drawings, matrixSize) ??
+    renderBuiltInAnimation(getDefaultAnimationId(alert), matrixSize)
   );
 }
 
 export function createCallEffect(alert: ContactAlert, context: SharedContext): PlayOneShotEffect {
-  const frames = renderContactFrames(alert, context);
+  const frames = renderAlertFrames(alert, context);
   return { ...ONE_SHOT, kind: "call", label: alert.displayLabel, frames };
 }
 
@@ -39,7 +47,7 @@ export function createReminderEffect(
     ...ONE_SHOT,
     kind: "reminder",
     label: alerts.map((alert) => alert.displayLabel).join(", "),
-    frames: alerts.flatMap((alert) => repeatFrames(renderContactFrames(alert, context), shareMs)),
+    frames: alerts.flatMap((alert) => repeatFrames(renderAlertFrames(alert, context), shareMs)),
   };
 }
 
@@ -47,8 +55,6 @@ export function createBluetoothEffect(
   alert: DeviceAlert,
   context: SharedContext,
 ): PlayOneShotEffect {
-  const frames =
-    renderAnimation(alert.animationId, context.drawings, context.matrixSize) ??
-    renderBuiltInAnimation(DEFAULT_DEVICE_ANIMATION_ID, context.matrixSize);
+  const frames = renderAlertFrames(alert, context);
   return { ...ONE_SHOT, kind: "bluetooth", label: alert.label, frames };
 }

@@ -2,11 +2,14 @@ import type { Effect } from "../../../engine/effects";
 import type { ModuleContext, Transition } from "../../../engine/types";
 import { findByPhoneNumber } from "../../../models/phoneNumber";
 import { canPlayAlerts, createCallEffect } from "./alertOneShots";
-import { createReadLogEffect, LOG_WRITE_DELAY_MS } from "./callLog";
+import { createReadLogEffect } from "./callLog";
 import { type Call, type CallState, findCallAlert, updateCalls } from "./callState";
 
 /** Call screening, earlier broadcasts and a cold start each delay a ringing broadcast. */
 const MAX_BROADCAST_DELAY_MS = 30_000;
+
+/** After the idle broadcast. A row that is written later is found by the first reminder's read. */
+const FIRST_LOG_READ_DELAY_MS = 2000;
 
 const STOP_CALL_EFFECT: Effect = { type: "stopOneShot", kind: "call" };
 
@@ -74,6 +77,6 @@ export function reduceIdle(state: CallState, { timeMs }: ModuleContext): Transit
 
   return {
     state: nextState,
-    effects: [STOP_CALL_EFFECT, createReadLogEffect(nextState, LOG_WRITE_DELAY_MS)],
+    effects: [STOP_CALL_EFFECT, createReadLogEffect(nextState, FIRST_LOG_READ_DELAY_MS)],
   };
 }

@@ -2,23 +2,17 @@ import type { MissedCallLogEntry } from "../../../core/platform/types/alerts";
 import type { Effect } from "../../../engine/effects";
 import type { ModuleContext } from "../../../engine/types";
 import { hasPhoneNumber } from "../../../models/phoneNumber";
-import { type Call, type CallState, findCallAlert, updateCalls } from "./callState";
+import { type Call, type CallState, findCallAlert, isPendingCall, updateCalls } from "./callState";
 
-/** Android writes a call's log row within this time after the idle broadcast. */
-export const LOG_WRITE_DELAY_MS = 2000;
-
-function needsLogRow({ status }: Call): boolean {
-  return status === "ended" || status === "missed";
-}
-
-/** `state` must hold an ended or a missed call. */
+/** `state` must hold a pending call. */
 export function createReadLogEffect(state: CallState, delayMs: number): Effect {
-  const startTimesMs = state.calls.filter(needsLogRow).map((call) => call.earliestStartMs);
+  const startTimesMs = state.calls.filter(isPendingCall).map((call) => call.earliestStartMs);
   return { type: "readCallLog", sinceMs: Math.min(...startTimesMs), delayMs };
 }
 
 function getLoggedStatus(
   call: Call,
+  isReminderDue: boolean,
   rows: MissedCallLogEntry[],
   context: ModuleContext,
 ): Call["status"] {
@@ -33,10 +27,8 @@ function getLoggedStatus(
   );
   if (row) return row.isNew ? "missed" : "acknowledged";
 
-  // A read for another call can complete before this call's row has been written.
-  const isRowPending =
-    call.status === "ended" && context.timeMs < call.intervalStartMs + LOG_WRITE_DELAY_MS;
-  return isRowPending ? "ended" : "acknowledged";
+  // Android guarantees no write time for the row, so its absence is final only at the first reminder.
+  return call.status === "ended" && !isReminderDue ? "ended" : "acknowledged";
 }
 
 /** A call is missed for as long as the log has a new missed-call row for it. */
@@ -46,7 +38,10 @@ export function applyCallLog(
   context: ModuleContext,
 ): CallState {
   return updateCalls(state, (call) => {
-    const status = needsLogRow(call) ? getLoggedStatus(call, rows, context) : call.status;
+    if (!isPendingCall(call)) return call;
+
+    const isReminderDue = state.dueAlertIds.includes(call.contactAlertId);
+    const status = getLoggedStatus(call, isReminderDue, rows, context);
     return status === call.status ? call : { ...call, status };
   });
 }

@@ -2,20 +2,20 @@ import type { Pose } from "../../../core/motion/motionEvents";
 import type { EngineModule, Transition } from "../../../engine/types";
 import { reduceIdle, reduceOffHook, reduceRinging } from "./callBroadcasts";
 import {
-  acknowledgeMissedCalls,
+  acknowledgeCalls,
   type CallState,
   INITIAL_CALL_STATE,
   storedCallStateSchema,
   updateCalls,
 } from "./callState";
-import { getNextAlarmMs, hasPendingReminder, reduceAlarm, reduceCallLog } from "./reminders";
+import { getNextAlarmMs, reduceAlarm, reduceCallLog } from "./reminders";
 
 /** An always-on toy has the sensor for 1 s a minute, so a pick-up shows as a change between ticks. */
 function applyInitialPose(state: CallState, pose: Pose): CallState {
   if (pose === state.lastPose) return state;
 
   const wasFlat = state.lastPose === "faceDown" || state.lastPose === "faceUp";
-  return { ...(wasFlat ? acknowledgeMissedCalls(state) : state), lastPose: pose };
+  return { ...(wasFlat ? acknowledgeCalls(state) : state), lastPose: pose };
 }
 
 /** Keeps each alarm within one interval of `timeMs` after the clock was set back. */
@@ -27,7 +27,7 @@ function clampIntervalStarts(state: CallState, timeMs: number): CallState {
 
 export function dismissMissedCall(state: CallState, contactAlertId: string): Transition<CallState> {
   return {
-    state: acknowledgeMissedCalls(state, contactAlertId),
+    state: acknowledgeCalls(state, contactAlertId),
     effects: [{ type: "stopOneShot", kind: "reminder" }],
   };
 }
@@ -39,7 +39,7 @@ export const callModule: EngineModule<CallState> = {
   getNextAlarmMs,
 
   getRequiredFeeds(state, context) {
-    if (!context.isAnyToyBound || !hasPendingReminder(state, context)) return [];
+    if (!context.isAnyToyBound || getNextAlarmMs(state, context) === null) return [];
     return context.canReadSensors && context.hasAccelerometer ? ["unlock", "motion"] : ["unlock"];
   },
 
@@ -58,7 +58,7 @@ export const callModule: EngineModule<CallState> = {
       case "appOpened":
       case "deviceUnlocked":
       case "pickUp":
-        return { state: acknowledgeMissedCalls(state) };
+        return { state: acknowledgeCalls(state) };
       case "motionStarted":
         return { state: applyInitialPose(state, event.pose) };
       case "timeChanged":

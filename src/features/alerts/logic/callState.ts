@@ -8,7 +8,7 @@ const callSchema = z.object({
   contactAlertId: z.string(),
   /**
    * "offHook": no longer ringing, but the line is in use, by this call or by the one it waited on.
-   * "ended": the line is idle, and the call log has yet to say whether the call was missed.
+   * "ended": the line is idle, and no missed-call row has been found yet.
    * "acknowledged": answered, declined, or missed and since seen.
    */
   status: z.enum(["ringing", "offHook", "ended", "missed", "acknowledged"]),
@@ -16,7 +16,7 @@ const callSchema = z.object({
   earliestStartMs: z.number(),
   /** When the ringing broadcast arrived. */
   rangAtMs: z.number(),
-  /** When the call ended or its alarm last fired. Its next alarm is relative to this. */
+  /** When the call ended or its reminder was last due. Its next reminder is relative to this. */
   intervalStartMs: z.number(),
 });
 export type Call = z.infer<typeof callSchema>;
@@ -39,11 +39,16 @@ export function updateCalls(state: CallState, updateCall: (call: Call) => Call):
   return isShallowEqual(calls, state.calls) ? state : { ...state, calls };
 }
 
-/** Acknowledges the missed call of one contact alert, or by default all missed calls. */
-export function acknowledgeMissedCalls(state: CallState, contactAlertId?: string): CallState {
+/** True for a call that is missed, or that the next read of the call log can show as missed. */
+export function isPendingCall({ status }: Call): boolean {
+  return status === "ended" || status === "missed";
+}
+
+/** Acknowledges the pending call of one contact alert, or by default all pending calls. */
+export function acknowledgeCalls(state: CallState, contactAlertId?: string): CallState {
   return updateCalls(state, (call) => {
     const isSelected = contactAlertId === undefined || call.contactAlertId === contactAlertId;
-    return isSelected && call.status === "missed" ? { ...call, status: "acknowledged" } : call;
+    return isSelected && isPendingCall(call) ? { ...call, status: "acknowledged" } : call;
   });
 }
 

@@ -10,7 +10,10 @@ export function createContactAlert(id: string, contact: Contact): ContactAlert {
 }
 
 export function formatPhoneNumbers({ phoneNumbers }: Contact, t: TFunction): string {
-  return phoneNumbers.length > 0 ? phoneNumbers.join(" · ") : t("alerts.contacts.noNumber");
+  if (phoneNumbers.length === 0) return t("alerts.contacts.noNumber");
+
+  // Non-breaking spaces restrict line breaks to the separators.
+  return phoneNumbers.map((phoneNumber) => phoneNumber.replace(/ /g, "\u00a0")).join(" · ");
 }
 
 /**

@@ -5,15 +5,13 @@ import type { ModuleContext, Transition } from "../../../engine/types";
 import { canPlayAlerts, createReminderEffect } from "./alertOneShots";
 import { applyCallLog, createReadLogEffect } from "./callLog";
 import {
-  acknowledgeMissedCalls,
+  acknowledgeCalls,
   type Call,
   type CallState,
   findCallAlert,
+  isPendingCall,
   updateCalls,
 } from "./callState";
-
-/** The log read after idle is lost when it fails or the process dies, so an alarm repeats it. */
-const LOG_RETRY_INTERVAL_MS = 60_000;
 
 /** A reminder that is due this soon plays with the current one, which it would otherwise cut off. */
 const BATCH_WINDOW_MS = 10_000;
@@ -21,37 +19,25 @@ const BATCH_WINDOW_MS = 10_000;
 /** Returns the time of the call's next reminder; Infinity when it has none. */
 function getReminderTimeMs(call: Call, context: ModuleContext): number {
   const reminderMin = findCallAlert(call, context.contactAlerts)?.reminderMin ?? 0;
-  return call.status === "missed" && reminderMin > 0 && canPlayAlerts(context)
+  return isPendingCall(call) && reminderMin > 0 && canPlayAlerts(context)
     ? call.intervalStartMs + minutesToMilliseconds(reminderMin)
     : Infinity;
 }
 
-function getAlarmTimeMs(call: Call, context: ModuleContext): number {
-  return call.status === "ended"
-    ? call.intervalStartMs + LOG_RETRY_INTERVAL_MS
-    : getReminderTimeMs(call, context);
-}
-
-export function hasPendingReminder(state: CallState, context: ModuleContext): boolean {
-  return state.calls.some((call) => getReminderTimeMs(call, context) < Infinity);
-}
-
 export function getNextAlarmMs(state: CallState, context: ModuleContext): number | null {
-  const alarmMs = Math.min(...state.calls.map((call) => getAlarmTimeMs(call, context)));
+  const alarmMs = Math.min(...state.calls.map((call) => getReminderTimeMs(call, context)));
   return alarmMs < Infinity ? alarmMs : null;
 }
 
 /** The next interval starts now, not at the due time, so reminders never accumulate in a sleep. */
 export function reduceAlarm(state: CallState, context: ModuleContext): Transition<CallState> {
   const dueCalls = state.calls.filter(
-    (call) => getAlarmTimeMs(call, context) <= context.timeMs + BATCH_WINDOW_MS,
+    (call) => getReminderTimeMs(call, context) <= context.timeMs + BATCH_WINDOW_MS,
   );
   const nextState = updateCalls(state, (call) =>
     dueCalls.includes(call) ? { ...call, intervalStartMs: context.timeMs } : call,
   );
-  const dueAlertIds = dueCalls
-    .filter((call) => call.status === "missed")
-    .map((call) => call.contactAlertId);
+  const dueAlertIds = dueCalls.map((call) => call.contactAlertId);
   return { state: { ...nextState, dueAlertIds }, effects: [createReadLogEffect(state, 0)] };
 }
 
@@ -67,7 +53,7 @@ export function reduceCallLog(
   const nextState = { ...loggedState, dueAlertIds: [] };
   // The phone is always unlocked while the app is open; there the card acknowledges the call.
   if (event.isDeviceUnlocked && !context.isAppVisible) {
-    return { state: acknowledgeMissedCalls(nextState) };
+    return { state: acknowledgeCalls(nextState) };
   }
 
   const dueAlerts = nextState.calls

@@ -135,6 +135,25 @@ it("reminds when the first read of the log fails", async () => {
   expect(consumeErrorLogs()).toEqual(['Effect "readCallLog" failed']);
 });
 
+it("reminds when the log row is written after the first read", async () => {
+  const device = await startAlertDevice();
+  jest.spyOn(device.phone.calls, "getMissedCalls").mockResolvedValueOnce([]);
+  await missCall(device);
+
+  await advanceTime(5 * MINUTE_MS + 1000);
+
+  expect(listPlayedAnimations(device)).toEqual(["bell"]);
+});
+
+it("sets no further alarm for a call that has no log row at its first reminder", async () => {
+  const device = await startAlertDevice();
+  await answerCall(device);
+
+  await advanceTime(6 * MINUTE_MS);
+
+  expect(device.phone.scheduler.alarmTimeMs).toBeNull();
+});
+
 it("waits for a call's log row when another reminder reads the log first", async () => {
   const device = await startAlertDevice();
   await missCall(device);

@@ -19,6 +19,17 @@ it("ends the reminder when the app is opened", async () => {
   expect(device.phone.scheduler.alarmTimeMs).toBeNull();
 });
 
+it("leaves no reminder when the app is opened before the log is read", async () => {
+  const device = await startAlertDevice();
+  await missCall(device);
+
+  device.phone.appVisibility.setVisible(true);
+  device.phone.appVisibility.setVisible(false);
+  await advanceTime(6 * MINUTE_MS);
+
+  expect(device.overlays).toEqual([]);
+});
+
 it("ends the reminder when a cold start finds the phone unlocked", async () => {
   const device = await startWithMissedCall();
   await device.killProcess();

@@ -1,8 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { CONTACT_ALERT_PERMISSIONS } from "../../../../src/models/Permission";
 import { listPlayedAnimations } from "../../../helpers/alerts";
-import { pressButton, pressByRole, pressRow } from "../../../helpers/renderApp";
+import { performAction, pressButton, pressByRole, pressRow } from "../../../helpers/renderApp";
 import type { TestDeviceOptions } from "../../../helpers/TestDevice";
 import { openAlerts } from "./openAlerts";
 
@@ -37,7 +37,7 @@ it("tests the animation on screen in preview mode", async () => {
   expect(screen.getByText("School is calling")).toBeOnTheScreen();
 });
 
-it("says that the ringtone lights can cover the animation", async () => {
+it("warns that the ringtone lights can cover the animation", async () => {
   await openSchoolAlert();
 
   expect(screen.getByText(/ringtone lights can cover this animation/)).toBeOnTheScreen();
@@ -49,6 +49,25 @@ it("offers exact alarms where a reminder is set", async () => {
   await pressButton("Allow");
 
   expect(device.screens.requestedPermissions).toEqual(["exactAlarm"]);
+});
+
+it("omits exact alarms on a phone that reminds only while the app is open", async () => {
+  await openSchoolAlert({ model: "other", permissions: CONTACT_ALERT_PERMISSIONS });
+
+  expect(screen.queryByText(/^Allow alarms/)).toBeNull();
+});
+
+it("returns to the list when the removal is confirmed twice before the next render", async () => {
+  await openSchoolAlert();
+  await pressButton("Remove alert");
+  const button = screen.getByRole("button", { name: "Remove" });
+
+  await performAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(screen.getByText("Plays when they call")).toBeOnTheScreen();
 });
 
 it("removes the alert after a confirmation", async () => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { FakePhone } from "../../../../dev/fakes/createFakePhone";
 import { generateContacts } from "../../../../dev/sampleData/contacts";
@@ -22,6 +22,29 @@ it("adds the contact that is pressed", async () => {
   expect(
     screen.getByRole("button", { name: "Kenji Watanabe, Heart · reminds every 15 min" }),
   ).toBeOnTheScreen();
+});
+
+it("confirms that the alert was added", async () => {
+  await openPicker();
+
+  await pressRow("Kenji Watanabe");
+
+  expect(screen.getByText("Alert added")).toBeOnTheScreen();
+});
+
+it("adds one alert when a contact is pressed twice before the next render", async () => {
+  const device = await openPicker();
+  const row = screen.getByRole("button", { name: /^Kenji Watanabe/ });
+
+  await performAction(() => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+
+  expect(device.engine.store.get(contactAlertsAtom)).toMatchObject([
+    { displayLabel: "Home" },
+    { displayLabel: "Kenji Watanabe" },
+  ]);
 });
 
 it("explains a contact that has no number", async () => {

@@ -14,12 +14,19 @@ async function missCallWithAppOpen({ phone }: TestDevice) {
   });
 }
 
-it("requests the three permissions and then shows the empty state", async () => {
+it("requests the three permissions together", async () => {
   const device = await openAlerts({ permissions: [], contactAlerts: [] });
 
   await pressButton("Allow");
 
   expect(device.screens.requestedPermissions).toEqual(["contacts", "phoneState", "callLog"]);
+});
+
+it("shows the empty state once the permissions are granted", async () => {
+  await openAlerts({ permissions: [], contactAlerts: [] });
+
+  await pressButton("Allow");
+
   expect(screen.getByText("See who's calling")).toBeOnTheScreen();
 });
 
@@ -40,7 +47,7 @@ it("keeps existing alerts listed while a permission is missing", async () => {
   expect(screen.getByText("Bell · reminds every 5 min")).toBeOnTheScreen();
 });
 
-it("says that alerts play on screen before it asks for a permission in preview mode", async () => {
+it("explains preview mode before it requests a permission", async () => {
   await openAlerts({ model: "other", permissions: [], contactAlerts: [] });
 
   expect(screen.getByText(/alerts play on the screen while Dotling is open/)).toBeOnTheScreen();
@@ -55,7 +62,7 @@ it("shows the loading state while it reads the contacts", async () => {
   expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
 });
 
-it("says so when the phone has no contacts", async () => {
+it("shows the no-contacts state when the address book is empty", async () => {
   await openAlerts({ contactAlerts: [], preparePhone: (phone) => (phone.contacts.contacts = []) });
 
   expect(screen.getByText("No contacts on this phone")).toBeOnTheScreen();

@@ -5,7 +5,12 @@ import { EARBUDS_ALERT, listPlayedAnimations } from "../../../helpers/alerts";
 import { createDrawing } from "../../../helpers/drawings";
 import { performAction, pressButton, pressByRole } from "../../../helpers/renderApp";
 import { pressTab } from "../../../helpers/tabs";
+import type { TestDeviceOptions } from "../../../helpers/TestDevice";
 import { openAlerts } from "./openAlerts";
+
+const BLUETOOTH_DISABLED: TestDeviceOptions = {
+  preparePhone: (phone) => (phone.bluetooth.isEnabled = false),
+};
 
 async function openDevices(options?: Parameters<typeof openAlerts>[0]) {
   const device = await openAlerts({ contactAlerts: [], ...options });
@@ -64,7 +69,7 @@ it("plays a connect on screen in preview mode", async () => {
   expect(screen.getByText("Earbuds connected")).toBeOnTheScreen();
 });
 
-it("notices on return to the app that Bluetooth is off", async () => {
+it("detects on return to the app that Bluetooth is disabled", async () => {
   const { phone } = await openDevices();
   phone.bluetooth.isEnabled = false;
 
@@ -73,15 +78,39 @@ it("notices on return to the app that Bluetooth is off", async () => {
   expect(screen.getByText("Bluetooth is off")).toBeOnTheScreen();
 });
 
-it("leads to the Bluetooth settings when nothing is paired", async () => {
-  const device = await openDevices({
+it("lists the devices when Bluetooth is enabled while the app stays visible", async () => {
+  const device = await openDevices(BLUETOOTH_DISABLED);
+  device.phone.bluetooth.isEnabled = true;
+
+  await performAction(() => device.phone.scheduler.skipTime(1000));
+
+  expect(screen.getByRole("button", { name: "Earbuds, Headphones" })).toBeOnTheScreen();
+});
+
+it("stops polling Bluetooth when the app is in the background", async () => {
+  const { phone } = await openDevices(BLUETOOTH_DISABLED);
+  await performAction(() => phone.appVisibility.setVisible(false));
+  const isBluetoothEnabled = jest.spyOn(phone.bluetooth, "isBluetoothEnabled");
+
+  await performAction(() => phone.scheduler.skipTime(1000));
+
+  expect(isBluetoothEnabled).not.toHaveBeenCalled();
+});
+
+it("shows the empty state when no device is paired", async () => {
+  await openDevices({
     deviceAlerts: [],
     preparePhone: (phone) => (phone.bluetooth.pairedDevices = []),
   });
 
+  expect(screen.getByText("Nothing paired yet")).toBeOnTheScreen();
+});
+
+it("opens the Bluetooth settings when Bluetooth is disabled", async () => {
+  const device = await openDevices(BLUETOOTH_DISABLED);
+
   await pressButton("Open Bluetooth settings");
 
-  expect(screen.getByText("Nothing paired yet")).toBeOnTheScreen();
   expect(device.screens.openedSettings).toEqual(["bluetooth"]);
 });
 

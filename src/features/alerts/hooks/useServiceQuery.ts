@@ -6,10 +6,10 @@ type QueryResult<Value> =
   { status: "loading" | "failed"; value?: undefined } | { status: "loaded"; value: Value };
 
 /**
- * Reads a list from the phone now and on each return to the app, since it is edited elsewhere.
+ * Calls `readValue` on mount and on each return to the app, since other apps change the value.
  * The previous result stays during a refresh. Memoise `readValue`.
  */
-export function useDeviceQuery<Value>(readValue: () => Promise<Value>) {
+export function useServiceQuery<Value>(readValue: () => Promise<Value>) {
   const { appVisibility } = useServices();
   const [result, setResult] = useState<QueryResult<Value>>({ status: "loading" });
   const latestRequestIdRef = useRef(0);
@@ -36,5 +36,5 @@ export function useDeviceQuery<Value>(readValue: () => Promise<Value>) {
     refreshQuery();
   }
 
-  return { ...result, retryQuery };
+  return { ...result, refreshQuery, retryQuery };
 }
