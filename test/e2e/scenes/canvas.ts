@@ -27,5 +27,14 @@ export const scenes: Scene[] = [
       await preview.pressButton("Done");
     },
   },
+  {
+    name: "canvas-scrolling",
+    hasSampleData: true,
+    async openScene(preview) {
+      await openDrawingPicker(preview);
+      await preview.app.getByRole("checkbox", { checked: false }).first().click();
+      await preview.pressButton("Done");
+    },
+  },
   { name: "canvas-picker", hasSampleData: true, openScene: openDrawingPicker },
 ];

@@ -13,15 +13,17 @@ import { spacing } from "../../../theme/spacing";
 import { useSlideshowControls } from "../hooks/useSlideshowControls";
 import { swapDrawingIds, toggleDrawingId } from "../logic/drawingOrder";
 
-/** Part of a further tile shows that the row scrolls. */
-const VISIBLE_TILE_COUNT = 3.3;
+const COLUMN_COUNT = 3;
+/** A partly visible tile shows that the row scrolls. */
+const SCROLLING_COLUMN_COUNT = 2.5;
 
 /** The chosen drawings in order. Selecting one previews it and offers to move or remove it. */
 export function PlaylistEditor({ playlist }: { playlist: StoredDrawing[] }) {
   const { t } = useTranslation();
   const slideshow = useSlideshowControls();
   const listRef = useRef<FlatList<StoredDrawing>>(null);
-  const tilePitch = useGridLayout(VISIBLE_TILE_COUNT).tileWidth + spacing.sm;
+  const columnCount = playlist.length > COLUMN_COUNT ? SCROLLING_COLUMN_COUNT : COLUMN_COUNT;
+  const tilePitch = useGridLayout(columnCount).tileWidth + spacing.sm;
   const [{ drawingIds }, updateSettings] = useToySettings("canvas");
   const [selectedId, setSelectedId] = useState("");
   const selectedIndex = playlist.findIndex((drawing) => drawing.id === selectedId);
@@ -52,7 +54,7 @@ export function PlaylistEditor({ playlist }: { playlist: StoredDrawing[] }) {
         renderItem={({ item, index }) => (
           <AnimationTile
             animationId={item.id}
-            columnCount={VISIBLE_TILE_COUNT}
+            columnCount={columnCount}
             position={index + 1}
             isSelected={index === selectedIndex}
             onPress={() => selectDrawing(index)}

@@ -15,7 +15,7 @@ export function SlideDurationSlider() {
 
   function changeDuration(seconds: number) {
     // Without the restart, the elapsed time divided by the new duration would select another drawing.
-    slideshow.skipDrawings(0);
+    slideshow.restartSlide();
     updateSettings({ secondsPerDrawing: seconds });
   }
 

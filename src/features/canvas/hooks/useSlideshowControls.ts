@@ -1,6 +1,6 @@
 import { useEngine } from "../../../hooks/useEngine";
 import { canvasToy } from "../logic/canvasToy";
-import { showDrawing, skipDrawings } from "../logic/slideshow";
+import { getPreviewContext, restartSlide, showDrawing, skipDrawings } from "../logic/slideshow";
 
 export function useSlideshowControls() {
   const engine = useEngine();
@@ -8,6 +8,12 @@ export function useSlideshowControls() {
     showDrawing: (index: number) =>
       engine.applyReducer(canvasToy, (state, { timeMs }) => showDrawing(state, index, timeMs)),
     skipDrawings: (stepCount: number) =>
-      engine.applyReducer(canvasToy, (state, context) => skipDrawings(state, stepCount, context)),
+      engine.applyReducer(canvasToy, (state, context) =>
+        skipDrawings(state, stepCount, getPreviewContext(context)),
+      ),
+    restartSlide: () =>
+      engine.applyReducer(canvasToy, (state, context) =>
+        restartSlide(state, getPreviewContext(context)),
+      ),
   };
 }

@@ -5,6 +5,7 @@ import {
   type CanvasState,
   getPlaylist,
   INITIAL_CANVAS_STATE,
+  restartSlide,
   resumeSlideshow,
   saveResumePosition,
   skipDrawings,
@@ -29,7 +30,7 @@ export const canvasToy: Toy<CanvasState> = {
       case "longPress":
         return skipDrawings(state, 1, context);
       case "timeChanged":
-        return skipDrawings(state, 0, context);
+        return restartSlide(state, context);
       default:
         return { state };
     }

@@ -12,7 +12,7 @@ export const storedCanvasStateSchema = z.object({
 });
 
 export interface CanvasState extends z.infer<typeof storedCanvasStateSchema> {
-  /** The drawing that was put on at `startedAtMs`. The live form advances from it by the clock. */
+  /** The playlist index at `startedAtMs`. The live form advances it by the elapsed time. */
   drawingIndex: number;
   startedAtMs: number;
   /** True from the first always-on tick of a binding until its end. */
@@ -37,8 +37,11 @@ export function getSlideDurationMs({ toyConfigs }: SharedContext): number {
   return toyConfigs.canvas.settings.secondsPerDrawing * 1000;
 }
 
-/** Returns the playlist index of the drawing that is showing, and when it started to. */
-export function getCurrentSlide(state: CanvasState, context: ModuleContext) {
+/** Returns the playlist index and the start time of the slide at `context.timeMs`. */
+export function getCurrentSlide(
+  state: CanvasState,
+  context: ModuleContext,
+): { drawingIndex: number; startsAtMs: number } {
   const durationMs = getSlideDurationMs(context);
   const elapsedMs = Math.max(context.timeMs - state.startedAtMs, 0);
   const stepCount = context.displayMode === "live" ? Math.floor(elapsedMs / durationMs) : 0;
@@ -46,6 +49,11 @@ export function getCurrentSlide(state: CanvasState, context: ModuleContext) {
     drawingIndex: (state.drawingIndex + stepCount) % Math.max(getPlaylist(context).length, 1),
     startsAtMs: state.startedAtMs + stepCount * durationMs,
   };
+}
+
+/** The screen follows its preview, which is live on Phone (3) even during an always-on binding. */
+export function getPreviewContext(context: ModuleContext): ModuleContext {
+  return { ...context, displayMode: context.profile.mode === "alwaysOn" ? "alwaysOn" : "live" };
 }
 
 export function resumeSlideshow({ resumePosition }: CanvasState, timeMs: number): CanvasState {
@@ -78,7 +86,7 @@ export function showDrawing(
   return { state: { ...state, resumePosition, drawingIndex, startedAtMs: timeMs } };
 }
 
-/** Moves `stepCount` drawings on, or back when it is negative. 0 restarts the current drawing. */
+/** Advances by `stepCount` drawings, which may be negative. */
 export function skipDrawings(
   state: CanvasState,
   stepCount: number,
@@ -93,4 +101,8 @@ export function skipDrawings(
     (drawingIndex + stepCount + drawingCount) % drawingCount,
     context.timeMs,
   );
+}
+
+export function restartSlide(state: CanvasState, context: ModuleContext): Transition<CanvasState> {
+  return skipDrawings(state, 0, context);
 }

@@ -12,7 +12,7 @@ import { SlideDurationSlider } from "../components/SlideDurationSlider";
 import { usePlaylist } from "../hooks/usePlaylist";
 import { useSlideshowControls } from "../hooks/useSlideshowControls";
 import { canvasToy } from "../logic/canvasToy";
-import { getCurrentSlide } from "../logic/slideshow";
+import { getCurrentSlide, getPreviewContext } from "../logic/slideshow";
 
 export function CanvasScreen() {
   const { t } = useTranslation();
@@ -21,10 +21,7 @@ export function CanvasScreen() {
   const playlist = usePlaylist();
   const drawingIndex = useModuleValue(
     canvasToy,
-    // The preview is live on Phone (3) even while the toy is bound as always-on.
-    (state, context) =>
-      getCurrentSlide(state, { ...context, displayMode: mode === "alwaysOn" ? mode : "live" })
-        .drawingIndex,
+    (state, context) => getCurrentSlide(state, getPreviewContext(context)).drawingIndex,
   );
 
   const drawingCount = playlist.length;

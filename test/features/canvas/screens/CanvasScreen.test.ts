@@ -82,13 +82,32 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it("skips from the previewed drawing while Phone (3) has an always-on binding", async () => {
+  const device = await openCanvas();
+  await performAction(() => device.bindToy("canvas", { isAlwaysOn: true }));
+  await performAction(() => device.phone.toyHost.sendEvent("alwaysOnTick"));
+  await pressByRole("radio", "Dim, 1");
+  await performAction(() => device.phone.scheduler.skipTime(12_000));
+
+  await pressButton("Next");
+
+  expect(screen.getByText("Drawing 3 of 3")).toBeOnTheScreen();
+});
+
+it("saves the duration", async () => {
+  const device = await openCanvas();
+
+  await changeValue("Show each for", 60);
+
+  expect(device.getSettings("canvas").secondsPerDrawing).toBe(60);
+});
+
 it("keeps the current drawing when the duration changes", async () => {
   const device = await openCanvas();
   await performAction(() => device.phone.scheduler.skipTime(12_000));
 
   await changeValue("Show each for", 60);
 
-  expect(screen.getByText("60 s")).toBeOnTheScreen();
   expect(screen.getByText("Drawing 2 of 3")).toBeOnTheScreen();
 });
 
