@@ -11,6 +11,13 @@ it("lists every direct dependency; `npm run generate:licenses` adds a missing on
   expect(Object.keys(dependencies).filter((name) => !names.includes(name))).toEqual([]);
 });
 
+it.each(["AndroidX", "Fresco", "Hermes", "Kotlin", "OkHttp"])(
+  "lists %s, which only Gradle resolves",
+  (name) => {
+    expect(names).toContain(name);
+  },
+);
+
 it.each(["jest", "metro", "react-native-web"])("omits %s, which does not ship", (name) => {
   expect(names).not.toContain(name);
 });
