@@ -42,6 +42,7 @@ export const scenes: Scene[] = [
       await openTimePicker(preview);
       await preview.pressButton("Type the time");
       await preview.app.getByRole("textbox", { name: "Time" }).fill("25:00");
+      await preview.pressButton("Save");
     },
   },
 ];

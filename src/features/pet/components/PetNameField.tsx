@@ -13,6 +13,7 @@ export function PetNameField() {
   const [typedText, setTypedText] = useState<string | null>(null);
   const [nameBeforeEdit, setNameBeforeEdit] = useState(name);
   const text = typedText ?? name;
+  const isEmpty = text.trim() === "";
 
   function changeText(nextText: string) {
     setTypedText(nextText);
@@ -22,9 +23,13 @@ export function PetNameField() {
     if (nextName !== undefined) updateSettings({ name: nextName });
   }
 
+  function restoreEmptyField() {
+    if (isEmpty) setTypedText(null);
+  }
+
   function getErrorText() {
     if (petNameSchema.safeParse(text).success) return undefined;
-    return text.trim() === ""
+    return isEmpty
       ? t("pet.name.empty")
       : t("pet.name.tooLong", { maxLength: MAX_PET_NAME_LENGTH });
   }
@@ -40,6 +45,7 @@ export function PetNameField() {
         autoCorrect={false}
         returnKeyType="done"
         onFocus={() => setNameBeforeEdit(name)}
+        onBlur={restoreEmptyField}
         onChangeText={changeText}
       />
     </Card>

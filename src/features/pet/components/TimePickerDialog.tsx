@@ -36,6 +36,7 @@ export function TimePickerDialog({
   const uses24HourClock = useAtomValue(uses24HourClockAtom);
   const [dialTime, setDialTime] = useState(initialTime);
   const [typedText, setTypedText] = useState<string | null>(null);
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
 
   const isTyping = typedText !== null;
   const time = isTyping ? parseTypedTime(typedText, uses24HourClock) : dialTime;
@@ -46,12 +47,19 @@ export function TimePickerDialog({
     setTypedText(null);
   }
 
+  /** Unfinished text such as "21:3" is invalid, so the error waits for a submit. */
+  function changeText(text: string) {
+    setTypedText(text);
+    setIsErrorVisible(false);
+  }
+
   function showTextField() {
-    setTypedText(formatSleepTime(serializeTimeOfDay(dialTime), uses24HourClock));
+    changeText(formatSleepTime(serializeTimeOfDay(dialTime), uses24HourClock));
   }
 
   function confirmTime() {
     if (time) onConfirm(time);
+    else setIsErrorVisible(true);
   }
 
   return (
@@ -67,7 +75,7 @@ export function TimePickerDialog({
             onPress={isTyping ? showDial : showTextField}
           />
           <PillButton mode="text" label={t("common.cancel")} onPress={onCancel} />
-          <PillButton mode="text" label={t("common.save")} disabled={!time} onPress={confirmTime} />
+          <PillButton mode="text" label={t("common.save")} onPress={confirmTime} />
         </>
       }
     >
@@ -77,9 +85,10 @@ export function TimePickerDialog({
           selectTextOnFocus
           autoCorrect={false}
           label={t("pet.sleep.time")}
-          value={typedText}
-          errorText={time ? undefined : t("pet.sleep.invalidTime", { example })}
-          onChangeText={setTypedText}
+          defaultValue={typedText}
+          helperText={t("pet.sleep.exampleTime", { example })}
+          errorText={isErrorVisible ? t("pet.sleep.invalidTime", { example }) : undefined}
+          onChangeText={changeText}
           onSubmitEditing={confirmTime}
         />
       ) : (

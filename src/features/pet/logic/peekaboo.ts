@@ -8,6 +8,17 @@ export type PeekabooState = { phase: "idle" } | { phase: "faceDown" | "rotating"
 
 export const IDLE_PEEKABOO: PeekabooState = { phase: "idle" };
 
+function canCompleteGesture(state: PeekabooState, timeMs: number): boolean {
+  switch (state.phase) {
+    case "idle":
+      return false;
+    case "faceDown":
+      return timeMs - state.sinceMs >= MIN_FACE_DOWN_DURATION_MS;
+    case "rotating":
+      return timeMs - state.sinceMs <= MAX_ROTATION_DURATION_MS;
+  }
+}
+
 /** Advances the gesture "face-down for 2 s, then face-up". A repeated pose returns the same state. */
 export function advancePeekaboo(
   state: PeekabooState,
@@ -20,21 +31,10 @@ export function advancePeekaboo(
       isComplete: false,
     };
   }
-  if (!canComplete(state, timeMs)) return { state: IDLE_PEEKABOO, isComplete: false };
+  if (!canCompleteGesture(state, timeMs)) return { state: IDLE_PEEKABOO, isComplete: false };
   if (pose === "faceUp") return { state: IDLE_PEEKABOO, isComplete: true };
   return {
     state: state.phase === "rotating" ? state : { phase: "rotating", sinceMs: timeMs },
     isComplete: false,
   };
-}
-
-function canComplete(state: PeekabooState, timeMs: number): boolean {
-  switch (state.phase) {
-    case "idle":
-      return false;
-    case "faceDown":
-      return timeMs - state.sinceMs >= MIN_FACE_DOWN_DURATION_MS;
-    case "rotating":
-      return timeMs - state.sinceMs <= MAX_ROTATION_DURATION_MS;
-  }
 }

@@ -51,3 +51,12 @@ it("restores the name from before the edit when the field is backspaced to empty
 
   expect(device.getSettings("pet").name).toBe("Pip");
 });
+
+it("shows the saved name when the empty field loses the focus", async () => {
+  await openPetScreen();
+  await typeText("Name", "");
+
+  fireEvent(screen.getByLabelText("Name"), "blur");
+
+  expect(screen.getByLabelText("Name")).toHaveProp("value", "Mochi");
+});

@@ -91,11 +91,11 @@ describe("mood", () => {
   ])("changes from %s to %s at %s with no event", async (previousName, nextName, time) => {
     const device = await startBoundPet();
     await skipTime(device, Date.parse(`2026-06-21T${time}Z`) - Date.now() - 1);
-    expect(getAnimationName(device)).toBe(previousName);
+    const nameBeforeChange = getAnimationName(device);
 
     await advanceTime(1);
 
-    expect(getAnimationName(device)).toBe(nextName);
+    expect([nameBeforeChange, getAnimationName(device)]).toEqual([previousName, nextName]);
   });
 
   it.each([

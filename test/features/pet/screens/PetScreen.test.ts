@@ -46,14 +46,16 @@ it.each([
   expect(identifyAnimation(encodeFrames(frames.slice(0, -1)))).toBe(expectedName);
 });
 
-it("reads as playing only during peekaboo", async () => {
-  await openPetScreen();
-
+it.each([
+  ["Mochi is playing", 0],
+  ["Mochi is happy", 5000],
+])("reads %p %i ms after peekaboo starts", async (expectedStatus, elapsedMs) => {
+  const { phone } = await openPetScreen();
   await pressButton("Peekaboo");
-  expect(screen.getByText("Mochi is playing")).toBeOnTheScreen();
 
-  await advanceAppTime(5000);
-  expect(screen.getByText("Mochi is happy")).toBeOnTheScreen();
+  await performAction(() => phone.scheduler.skipTime(elapsedMs));
+
+  expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
 });
 
 it("counts a shake on its own screen", async () => {
@@ -87,15 +89,17 @@ it.each([
   [2, "phone3"],
   [0, "phone4aPro"],
   [0, "other"],
-] as const)(
-  "lists %i rear-button gestures beside the motion gestures on %s",
-  async (expectedCount, model) => {
-    await openPetScreen({ model });
+] as const)("lists %i rear-button gestures on %s", async (expectedCount, model) => {
+  await openPetScreen({ model });
 
-    expect(screen.queryAllByText(/the button on the back$/)).toHaveLength(expectedCount);
-    expect(screen.getByText("Give the phone a firm shake")).toBeOnTheScreen();
-  },
-);
+  expect(screen.queryAllByText(/the button on the back$/)).toHaveLength(expectedCount);
+});
+
+it("lists the motion gestures on a phone without a rear button", async () => {
+  await openPetScreen({ model: "other" });
+
+  expect(screen.getByText("Give the phone a firm shake")).toBeOnTheScreen();
+});
 
 describe("without an accelerometer", () => {
   beforeEach(() =>
