@@ -27,7 +27,7 @@ function renderLiveClip(size: MatrixSize, capture: Capture, timeMs: number): Cli
   }
 
   const elapsedMs = Math.max(timeMs - capture.capturedAtMs, 0);
-  // While the next capture is due, one more frame of waiting avoids a render just before it.
+  // Expiring one frame after the next capture is due avoids a render just before that capture.
   const graceMs = elapsedMs < CAPTURE_INTERVAL_MS ? LIVE_FRAME_DURATION_MS : 0;
   const clip = {
     frames: renderIntervalFrames(size, capture.keyframes, elapsedMs),

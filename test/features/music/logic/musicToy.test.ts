@@ -24,7 +24,7 @@ function startMusic(options: TestDeviceOptions = {}) {
   });
 }
 
-async function playOnMatrix({ isAlwaysOn = false } = {}) {
+async function bindMusic({ isAlwaysOn = false } = {}) {
   const device = await startMusic();
   await device.bindToy("music", { isAlwaysOn });
   await advanceTime(2000);
@@ -50,13 +50,13 @@ function watchPreview({ engine }: TestDevice, { isToyScreen }: { isToyScreen: bo
 
 describe("live", () => {
   it("sends 40 frames of 25 ms a second under continuous audio", async () => {
-    const device = await playOnMatrix();
+    const device = await bindMusic();
 
     expect(await recordFrameDurations(device)).toEqual(new Array(40).fill(25));
   });
 
   it("applies a new bar count while audio plays", async () => {
-    const device = await playOnMatrix();
+    const device = await bindMusic();
 
     await device.updateSettings("music", { barCount: 4 });
     await advanceTime(100);
@@ -66,7 +66,7 @@ describe("live", () => {
 
   describe.each(SILENCE_KINDS)("after silence as %s", (_description, stopAudio) => {
     it("lets the bars fall at 40 fps", async () => {
-      const device = await playOnMatrix();
+      const device = await bindMusic();
 
       stopAudio(device.phone);
 
@@ -74,7 +74,7 @@ describe("live", () => {
     });
 
     it("settles to a line", async () => {
-      const device = await playOnMatrix();
+      const device = await bindMusic();
 
       stopAudio(device.phone);
       await advanceTime(1100);
@@ -83,7 +83,7 @@ describe("live", () => {
     });
 
     it("stops rendering", async () => {
-      const device = await playOnMatrix();
+      const device = await bindMusic();
       stopAudio(device.phone);
       await advanceTime(1100);
       const clips = watchPreview(device, { isToyScreen: true });
@@ -95,7 +95,7 @@ describe("live", () => {
   });
 
   it("settles although the wall clock was set back", async () => {
-    const device = await playOnMatrix();
+    const device = await bindMusic();
     device.phone.audio.isSuspended = true;
 
     device.phone.scheduler.shiftClock(-HOUR_MS);
@@ -107,7 +107,7 @@ describe("live", () => {
 
 describe("always-on", () => {
   it("keeps animating beyond the sampling window, with 60 frames a second", async () => {
-    const device = await playOnMatrix({ isAlwaysOn: true });
+    const device = await bindMusic({ isAlwaysOn: true });
 
     await advanceTime(20_000);
 
@@ -125,7 +125,7 @@ describe("always-on", () => {
     });
 
     it("settles to a line after the sound ends", async () => {
-      const device = await playOnMatrix({ isAlwaysOn: true });
+      const device = await bindMusic({ isAlwaysOn: true });
 
       stopAudio(device.phone);
       await advanceTime(1100);
@@ -134,7 +134,7 @@ describe("always-on", () => {
     });
 
     it("releases the feed within 8 s after the sound ends", async () => {
-      const device = await playOnMatrix({ isAlwaysOn: true });
+      const device = await bindMusic({ isAlwaysOn: true });
 
       stopAudio(device.phone);
       await advanceTime(8000);
@@ -144,7 +144,7 @@ describe("always-on", () => {
   });
 
   it("keeps the feed through a 2 s gap between tracks", async () => {
-    const device = await playOnMatrix({ isAlwaysOn: true });
+    const device = await bindMusic({ isAlwaysOn: true });
 
     device.phone.audio.source = "silence";
     await advanceTime(2000);
@@ -167,7 +167,7 @@ describe("always-on", () => {
 it.each([false, true])(
   "holds no resource or alarm after an unbind with isAlwaysOn %s",
   async (isAlwaysOn) => {
-    const device = await playOnMatrix({ isAlwaysOn });
+    const device = await bindMusic({ isAlwaysOn });
 
     device.phone.toyHost.unbindToy();
     await advanceTime();
@@ -205,7 +205,7 @@ describe("permission", () => {
 
 describe("preview", () => {
   it("is one demo loop outside the toy's screen, even while the matrix shows audio", async () => {
-    const device = await playOnMatrix();
+    const device = await bindMusic();
     const clips = watchPreview(device, { isToyScreen: false });
 
     await advanceTime(1000);
@@ -214,7 +214,7 @@ describe("preview", () => {
   });
 
   it("shares its frames with the matrix on the toy's screen", async () => {
-    const device = await playOnMatrix();
+    const device = await bindMusic();
     const clips = watchPreview(device, { isToyScreen: true });
 
     await advanceTime(100);

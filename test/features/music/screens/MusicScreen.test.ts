@@ -10,7 +10,7 @@ import {
   renderApp,
 } from "../../../helpers/renderApp";
 
-async function openWithPermission() {
+async function openMusicWithPermission() {
   const device = await renderApp({
     permissions: ["microphone"],
     preparePhone: (phone) => (phone.audio.source = "silence"),
@@ -19,7 +19,7 @@ async function openWithPermission() {
   return device;
 }
 
-async function openAndRefuse() {
+async function openMusicAndDenyPermission() {
   const device = await renderApp();
   device.screens.permissionAnswers.microphone = "denied";
   await pressRow("Music");
@@ -35,7 +35,7 @@ describe("on Home", () => {
   });
 
   it("captures no audio, also after a visit to the toy's screen", async () => {
-    const device = await openWithPermission();
+    const device = await openMusicWithPermission();
 
     await pressButton("Back");
 
@@ -43,7 +43,7 @@ describe("on Home", () => {
   });
 
   it('reads "Permission needed" after a refusal', async () => {
-    await openAndRefuse();
+    await openMusicAndDenyPermission();
 
     await pressButton("Back");
 
@@ -72,14 +72,14 @@ describe("permission", () => {
   });
 
   it("disables the toy with an explanation when refused", async () => {
-    await openAndRefuse();
+    await openMusicAndDenyPermission();
 
     expect(screen.getByText(/^Music is off, because/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Music enabled")).toBeDisabled();
   });
 
   it("enables the toy again when granted in the system settings", async () => {
-    const { phone } = await openAndRefuse();
+    const { phone } = await openMusicAndDenyPermission();
 
     phone.permissions.setGranted("microphone", true);
     await performAction(() => phone.appVisibility.reopenApp());
@@ -90,7 +90,7 @@ describe("permission", () => {
 
 describe("demo", () => {
   it("is labelled while it plays", async () => {
-    await openWithPermission();
+    await openMusicWithPermission();
 
     await pressButton("Play demo");
 
@@ -98,7 +98,7 @@ describe("demo", () => {
   });
 
   it("ends after 8 seconds", async () => {
-    const { phone } = await openWithPermission();
+    const { phone } = await openMusicWithPermission();
     await pressButton("Play demo");
 
     await performAction(() => phone.scheduler.skipTime(8000));
@@ -107,7 +107,7 @@ describe("demo", () => {
   });
 
   it("ends when real audio starts", async () => {
-    const { phone } = await openWithPermission();
+    const { phone } = await openMusicWithPermission();
     await pressButton("Play demo");
 
     phone.audio.source = "music";
@@ -118,7 +118,7 @@ describe("demo", () => {
 });
 
 it("saves the bar count", async () => {
-  const device = await openWithPermission();
+  const device = await openMusicWithPermission();
 
   await pressByRole("radio", "12 bars");
 
@@ -126,7 +126,7 @@ it("saves the bar count", async () => {
 });
 
 it("saves the sensitivity", async () => {
-  const device = await openWithPermission();
+  const device = await openMusicWithPermission();
 
   await changeValue("Sensitivity", 5);
 
