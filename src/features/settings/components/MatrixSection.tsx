@@ -9,7 +9,7 @@ import { MIN_BRIGHTNESS_PERCENT } from "../../../models/AppSettings";
 import { useAppSettings } from "../hooks/useAppSettings";
 import { NavigationRow } from "./NavigationRow";
 
-/** For the models that have a matrix, whether or not its service answers. */
+/** For the models that have a matrix, whether or not its service is available. */
 export function MatrixSection() {
   const { t } = useTranslation();
   const { mode } = useAtomValue(deviceProfileAtom);

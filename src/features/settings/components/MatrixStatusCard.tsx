@@ -16,10 +16,6 @@ export function MatrixStatusCard() {
   const lastBinding = useAtomValue(lastBindingAtom);
   const { serviceStatus, repeatCheck } = useMatrixServiceCheck();
 
-  const lastToy = lastBinding
-    ? `${t(`toys.names.${lastBinding.toyId}`)} · ${formatDateTime(lastBinding.boundAt)}`
-    : t("settings.matrixTest.neverBound");
-
   return (
     <Card>
       <ValueRow
@@ -37,9 +33,17 @@ export function MatrixStatusCard() {
       />
       <ValueRow
         label={t("settings.matrixTest.lastToy")}
-        value={lastToy}
+        value={t(
+          lastBinding ? `toys.names.${lastBinding.toyId}` : "settings.matrixTest.neverBound",
+        )}
         needsAttention={!lastBinding}
       />
+      {lastBinding && (
+        <ValueRow
+          label={t("settings.matrixTest.boundAt")}
+          value={formatDateTime(lastBinding.boundAt)}
+        />
+      )}
       <PillButton
         mode="contained-tonal"
         icon="refresh"

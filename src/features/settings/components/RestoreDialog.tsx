@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { AppDialog } from "../../../components/AppDialog";
+import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { Hint } from "../../../components/Hint";
-import { PillButton } from "../../../components/PillButton";
-import { SecondaryText } from "../../../components/SecondaryText";
 import { useDateTimeFormat } from "../hooks/useDateTimeFormat";
 import { useNeedsAlertPermission } from "../hooks/useNeedsAlertPermission";
 import type { RestorePreview } from "../services/backupService";
@@ -22,17 +20,13 @@ export function RestoreDialog({ backup, plan, onConfirm, onCancel }: RestoreDial
   const needsPermission = useNeedsAlertPermission(backup.data);
 
   return (
-    <AppDialog
+    <ConfirmDialog
       title={t("backup.confirm.title")}
-      onDismiss={onCancel}
-      actions={
-        <>
-          <PillButton mode="text" label={t("common.cancel")} onPress={onCancel} />
-          <PillButton mode="text" label={t("backup.confirm.action")} onPress={onConfirm} />
-        </>
-      }
+      message={t("backup.confirm.message")}
+      confirmLabel={t("backup.confirm.action")}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
     >
-      <SecondaryText variant="bodyLarge">{t("backup.confirm.message")}</SecondaryText>
       <ValueRow label={t("backup.confirm.saved")} value={formatDateTime(backup.createdAt)} />
       {LIST_NAMES.map((name) => (
         <ValueRow
@@ -48,6 +42,6 @@ export function RestoreDialog({ backup, plan, onConfirm, onCancel }: RestoreDial
         <Hint icon="content-copy">{t("backup.confirm.copies", { count: plan.copyCount })}</Hint>
       )}
       {needsPermission && <Hint icon="bell-alert-outline">{t("backup.permissions.message")}</Hint>}
-    </AppDialog>
+    </ConfirmDialog>
   );
 }

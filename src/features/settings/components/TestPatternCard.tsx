@@ -34,7 +34,7 @@ export function TestPatternCard({
       <View style={styles.row}>
         <LoopPreview
           frames={previewClip.frames}
-          diameter={112}
+          diameter={96}
           accessibilityLabel={t("toys.previewLabel", { name })}
         />
         <View style={styles.text}>

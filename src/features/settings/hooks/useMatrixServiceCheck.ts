@@ -13,7 +13,7 @@ const availabilityAtom = atom((get) =>
   get(deviceProfileAtom).mode === "preview" ? "unavailable" : "available",
 );
 
-/** Asks the matrix service to answer on mount, because at launch it is only presumed available. */
+/** Probes the matrix service on mount, because at launch it is only presumed available. */
 export function useMatrixServiceCheck(): { serviceStatus: ServiceStatus; repeatCheck: () => void } {
   const { t } = useTranslation();
   const { store, services } = useEngine();

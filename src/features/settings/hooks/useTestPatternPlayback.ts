@@ -13,7 +13,7 @@ import {
 } from "../logic/testPatterns";
 
 /**
- * Plays one test pattern at a time on the matrix, even while its service does not answer. Playback
+ * Plays one test pattern at a time on the matrix, even while its service is unavailable. Playback
  * and the accelerometer subscription end together: on timeout, or when the screen becomes inactive.
  */
 export function useTestPatternPlayback() {

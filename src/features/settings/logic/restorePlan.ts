@@ -49,9 +49,12 @@ function selectNewContactAlerts(
   const numbers = new Set(currentAlerts.flatMap(getNumbers));
   const namedNumbers = new Set(currentAlerts.flatMap(getNamedNumbers));
 
+  const hasEveryNumber = (alert: ContactAlert) =>
+    alert.phoneNumbers.length > 0 &&
+    getNumbers(alert).every((phoneNumber) => numbers.has(phoneNumber));
   const isPresent = (alert: ContactAlert) =>
     ids.has(alert.id) ||
-    getNumbers(alert).every((phoneNumber) => numbers.has(phoneNumber)) ||
+    hasEveryNumber(alert) ||
     getNamedNumbers(alert).some((namedNumber) => namedNumbers.has(namedNumber));
   return backupAlerts.filter((alert) => !isPresent(alert));
 }

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Card";
 import { Hint } from "../../../components/Hint";
 import { IconTile } from "../../../components/IconTile";
+import { IllustratedMessage } from "../../../components/IllustratedMessage";
 import { ListRow } from "../../../components/ListRow";
 import { ScrollScreen } from "../../../components/ScrollScreen";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { useServices } from "../../../hooks/useEngine";
-import { IllustratedHeader } from "../components/IllustratedHeader";
 import { NavigationRow } from "../components/NavigationRow";
-import { PRIVACY_ART } from "../logic/illustrations";
+import { PRIVACY_ILLUSTRATION } from "../logic/illustrations";
 
 const PRIVACY_STATEMENTS = [
   { name: "offline", icon: "wifi-off" },
@@ -22,8 +22,8 @@ export function AboutScreen() {
   const { systemInfo } = useServices();
   return (
     <ScrollScreen title={t("settings.about.title")}>
-      <IllustratedHeader
-        art={PRIVACY_ART}
+      <IllustratedMessage
+        illustration={PRIVACY_ILLUSTRATION}
         title={t("settings.about.headline", { version: systemInfo.getAppVersion() })}
         message={t("settings.about.tagline")}
       />

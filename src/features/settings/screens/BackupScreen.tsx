@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
 
 import { AppDialog } from "../../../components/AppDialog";
+import { IllustratedMessage } from "../../../components/IllustratedMessage";
 import { PillButton } from "../../../components/PillButton";
 import { ScrollScreen } from "../../../components/ScrollScreen";
 import { SecondaryText } from "../../../components/SecondaryText";
 import { AlertPermissionNotice } from "../components/AlertPermissionNotice";
 import { ExplanationCard } from "../components/ExplanationCard";
-import { IllustratedHeader } from "../components/IllustratedHeader";
 import { RestoreDialog } from "../components/RestoreDialog";
 import { useBackupFlow } from "../hooks/useBackupFlow";
-import { BACKUP_ART } from "../logic/illustrations";
+import { BACKUP_ILLUSTRATION } from "../logic/illustrations";
 
 export function BackupScreen() {
   const { t } = useTranslation();
@@ -18,8 +18,8 @@ export function BackupScreen() {
 
   return (
     <ScrollScreen title={t("backup.title")}>
-      <IllustratedHeader
-        art={BACKUP_ART}
+      <IllustratedMessage
+        illustration={BACKUP_ILLUSTRATION}
         title={t("backup.headline")}
         message={t("backup.introduction")}
       />

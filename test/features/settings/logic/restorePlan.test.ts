@@ -91,6 +91,12 @@ describe("contact alerts", () => {
   ])("adds one when an alert on the phone shares only its %s", (_description, currentFields) => {
     expect(planContactAlerts(currentFields)).toEqual([backupAlert]);
   });
+
+  it("adds one whose contact has no number", () => {
+    const contactAlerts = [{ ...CONTACT_ALERT, phoneNumbers: [] }];
+
+    expect(planChanges({}, { contactAlerts }).contactAlerts).toEqual(contactAlerts);
+  });
 });
 
 it("skips a device alert whose address already has one", () => {

@@ -98,6 +98,13 @@ describe("restoring", () => {
     await pressButton("Restore");
 
     expect(device.getSettings("charge").doneLevel).toBe(95);
+  });
+
+  it("confirms a completed restore", async () => {
+    await pickFile(createBackupText());
+
+    await pressButton("Restore");
+
     expect(screen.getByText("Backup restored")).toBeOnTheScreen();
   });
 
@@ -117,7 +124,7 @@ describe("restoring", () => {
     expect(screen.queryByText(/Restore this backup|Nothing was restored/)).toBeNull();
   });
 
-  it("leads to Permissions when the restored alerts lack one", async () => {
+  it("links to Permissions when the restored alerts lack one", async () => {
     await pickFile(createBackupText(), { permissions: ["contacts", "phoneState", "callLog"] });
     await pressButton("Restore");
 

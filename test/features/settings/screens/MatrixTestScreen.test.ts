@@ -32,10 +32,11 @@ describe("status", () => {
 
     await performAction(() => phone.toyHost.bindToy("charge"));
 
-    expect(screen.getByLabelText("Last toy: Charge · 21 Jun 2026, 10:09")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Last toy: Charge")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Shown: 21 Jun 2026, 10:09")).toBeOnTheScreen();
   });
 
-  it("reports that the service still does not answer", async () => {
+  it("reports that the service is still unavailable", async () => {
     await renderMatrixTest(UNAVAILABLE_MATRIX);
 
     await pressButton("Check again");
@@ -43,7 +44,7 @@ describe("status", () => {
     expect(screen.getByText("No answer. Try the fixes below.")).toBeOnTheScreen();
   });
 
-  it("detects that the service has returned", async () => {
+  it("detects that the service is available again", async () => {
     const { phone } = await renderMatrixTest(UNAVAILABLE_MATRIX);
     phone.matrix.isAvailable = true;
 
@@ -54,7 +55,7 @@ describe("status", () => {
 });
 
 describe("shade ramp", () => {
-  it("is sent even while the service does not answer", async () => {
+  it("is sent even while the service is unavailable", async () => {
     const device = await renderMatrixTest(UNAVAILABLE_MATRIX);
 
     await pressButton("Send to back: Shades");

@@ -116,7 +116,7 @@ describe("restoreBackup", () => {
     expect(await engine.store.set(readUserDataAtom)).toEqual(FILLED_USER_DATA);
   });
 
-  it("replaces the toy configs and removes no record", async () => {
+  it("changes only the toy configs when the backup has no records", async () => {
     const device = await startFilledDevice();
 
     await restoreBackup(device.engine.store, { ...BACKUP, data: EMPTY_USER_DATA });
