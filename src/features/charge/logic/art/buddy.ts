@@ -20,13 +20,13 @@ interface BuddyPose {
 
 function drawBody(
   raster: Raster,
-  level: number,
+  percent: number,
   { waveHeight = 0, wavePhase = 0, hopHeight = 0 }: BuddyPose,
 ): void {
   const body = BODIES[raster.size];
   const left = getCenteredOffset(raster, body.width);
   const top = getCenteredOffset(raster, body.height) - hopHeight;
-  const restingSurfaceY = body.height - 1 - ((body.height - 2) * level) / 100;
+  const restingSurfaceY = body.height - 1 - ((body.height - 2) * percent) / 100;
 
   for (let x = 0; x < body.width; x++) {
     const wave = Math.sin(2 * Math.PI * (wavePhase + x / body.width));
@@ -50,26 +50,26 @@ function drawFace(raster: Raster, { expression, hopHeight = 0 }: BuddyPose): voi
   drawSprite(raster, face, left, top);
 }
 
-function drawBuddy(raster: Raster, level: number, pose: BuddyPose): void {
-  drawBody(raster, level, pose);
+function drawBuddy(raster: Raster, percent: number, pose: BuddyPose): void {
+  drawBody(raster, percent, pose);
   drawFace(raster, pose);
 }
 
 export const buddyArt: ChargeArt = {
-  drawGauge(raster, level) {
-    drawBuddy(raster, level, { expression: level < TIRED_BELOW_PERCENT ? "tired" : "content" });
+  drawGauge(raster, percent) {
+    drawBuddy(raster, percent, { expression: percent < TIRED_BELOW_PERCENT ? "tired" : "content" });
   },
-  drawCharging(raster, level, progress) {
-    drawBuddy(raster, level, { expression: "content", waveHeight: 1, wavePhase: progress });
+  drawCharging(raster, percent, progress) {
+    drawBuddy(raster, percent, { expression: "content", waveHeight: 1, wavePhase: progress });
   },
-  drawPlugIn(raster, level, progress) {
-    drawBuddy(raster, level * clamp(progress * 1.6, 0, 1), {
+  drawPlugIn(raster, percent, progress) {
+    drawBuddy(raster, percent * clamp(progress * 1.6, 0, 1), {
       expression: progress < 0.6 ? "surprised" : "delighted",
       waveHeight: 2.5 * (1 - progress),
       wavePhase: progress * 4,
     });
   },
-  drawDone(raster, _level, progress) {
+  drawDone(raster, _percent, progress) {
     const maxHopHeight = raster.size === 25 ? 2 : 1;
     const hopHeight = Math.round(maxHopHeight * Math.abs(Math.sin(progress * 6 * Math.PI)));
     drawBuddy(raster, 100, { expression: "delighted", hopHeight });

@@ -60,19 +60,19 @@ function drawMoon(raster: Raster, phase: number): void {
 }
 
 export const moonArt: ChargeArt = {
-  drawGauge(raster, level) {
-    drawMoon(raster, level / 100);
+  drawGauge(raster, percent) {
+    drawMoon(raster, percent / 100);
   },
-  drawCharging(raster, level, progress) {
-    drawMoon(raster, level / 100);
+  drawCharging(raster, percent, progress) {
+    drawMoon(raster, percent / 100);
     drawSparkles(raster, progress);
   },
-  drawPlugIn(raster, level, progress) {
+  drawPlugIn(raster, percent, progress) {
     const easedProgress = 1 - (1 - clamp(progress * 1.2, 0, 1)) ** 2;
-    drawMoon(raster, (easedProgress * (2 + level / 100)) % 2);
+    drawMoon(raster, (easedProgress * (2 + percent / 100)) % 2);
   },
-  drawDone(raster, level, progress) {
-    drawMoon(raster, interpolateLinear(level, 100, Math.min(progress * 8, 1)) / 100);
+  drawDone(raster, percent, progress) {
+    drawMoon(raster, interpolateLinear(percent, 100, Math.min(progress * 8, 1)) / 100);
     if (progress < 1 / 8) return;
 
     const haloProgress = (progress * 4 + 0.5) % 1;

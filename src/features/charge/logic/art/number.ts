@@ -12,9 +12,9 @@ const DIGIT_TOP = { 25: 7, 13: 3 };
 const COMETS = { 25: { length: 12, level: MAX_LEVEL }, 13: { length: 5, level: 7 } };
 const BOLT_END_PROGRESS = 0.35;
 
-function drawNumber(raster: Raster, level: number): void {
+function drawNumber(raster: Raster, percent: number): void {
   const font = DIGIT_FONTS[raster.size];
-  const text = String(Math.round(level));
+  const text = String(Math.round(percent));
   drawText(
     raster,
     font,
@@ -39,23 +39,23 @@ function drawComet(raster: Raster, turnFraction: number): void {
 
 export const numberArt: ChargeArt = {
   drawGauge: drawNumber,
-  drawCharging(raster, level, progress) {
+  drawCharging(raster, percent, progress) {
     drawComet(raster, progress);
-    drawNumber(raster, level);
+    drawNumber(raster, percent);
   },
-  drawPlugIn(raster, level, progress) {
+  drawPlugIn(raster, percent, progress) {
     drawComet(raster, progress * 4);
     if (progress < BOLT_END_PROGRESS) drawCenteredSprite(raster, BOLTS[raster.size]);
-    else drawNumber(raster, level * clamp((progress - BOLT_END_PROGRESS) * 2.5, 0, 1));
+    else drawNumber(raster, percent * clamp((progress - BOLT_END_PROGRESS) * 2.5, 0, 1));
   },
-  drawDone(raster, level, progress) {
+  drawDone(raster, percent, progress) {
     const pulse = 0.65 + 0.35 * Math.cos(progress * 8 * Math.PI);
     const showsCheckMark = Math.floor(progress * 3) !== 1;
     if (showsCheckMark) {
       drawRing(raster, getCenter(raster.size), raster.size / 2 - 0.8, MAX_LEVEL * pulse);
       drawCenteredSprite(raster, CHECK_MARKS[raster.size]);
     } else {
-      drawNumber(raster, level);
+      drawNumber(raster, percent);
     }
   },
 };

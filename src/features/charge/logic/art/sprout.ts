@@ -6,12 +6,12 @@ import { PLANT_STAGES, POTS } from "./sproutSprites";
 import type { ChargeArt } from "./types";
 
 const POT_TOP = { 25: 17, 13: 8 };
-const DRIZZLE_COLUMNS = { 25: [4, 20, 7, 17], 13: [2, 10] };
-const DOWNPOUR_COLUMNS = { 25: [4, 14, 20, 7, 17, 2, 10, 22], 13: [2, 8, 4, 10] };
+const CHARGING_RAIN_COLUMNS = { 25: [4, 20, 7, 17], 13: [2, 10] };
+const PLUG_IN_RAIN_COLUMNS = { 25: [4, 14, 20, 7, 17, 2, 10, 22], 13: [2, 8, 4, 10] };
 
-function drawPlant(raster: Raster, level: number): void {
+function drawPlant(raster: Raster, percent: number): void {
   const stages = PLANT_STAGES[raster.size];
-  const plant = stages[Math.floor((level * (stages.length - 1)) / 100)];
+  const plant = stages[Math.floor((percent * (stages.length - 1)) / 100)];
   const pot = POTS[raster.size];
   const potTop = POT_TOP[raster.size];
   drawSprite(raster, plant, getCenteredOffset(raster, plant.width), potTop - plant.height);
@@ -28,16 +28,16 @@ function drawRain(raster: Raster, columns: number[], phase: number): void {
 
 export const sproutArt: ChargeArt = {
   drawGauge: drawPlant,
-  drawCharging(raster, level, progress) {
-    drawPlant(raster, level);
-    drawRain(raster, DRIZZLE_COLUMNS[raster.size], progress);
+  drawCharging(raster, percent, progress) {
+    drawPlant(raster, percent);
+    drawRain(raster, CHARGING_RAIN_COLUMNS[raster.size], progress);
   },
-  drawPlugIn(raster, level, progress) {
-    drawPlant(raster, level * clamp(progress * 1.6 - 0.2, 0, 1));
-    drawRain(raster, DOWNPOUR_COLUMNS[raster.size], progress * 4);
+  drawPlugIn(raster, percent, progress) {
+    drawPlant(raster, percent * clamp(progress * 1.6 - 0.2, 0, 1));
+    drawRain(raster, PLUG_IN_RAIN_COLUMNS[raster.size], progress * 4);
   },
-  drawDone(raster, level, progress) {
-    drawPlant(raster, interpolateLinear(level, 100, Math.min(progress * 4, 1)));
+  drawDone(raster, percent, progress) {
+    drawPlant(raster, interpolateLinear(percent, 100, Math.min(progress * 4, 1)));
     drawSparkles(raster, progress * 4);
   },
 };

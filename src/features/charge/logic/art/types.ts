@@ -1,10 +1,10 @@
 import type { Raster } from "../../../../core/matrix/raster";
 
-/** `level` is the battery percentage. `progress` runs from 0 towards 1 over the animation. */
-type DrawAnimation = (raster: Raster, level: number, progress: number) => void;
+/** `percent` is the battery charge, 0-100. `progress` runs from 0 towards 1 over the animation. */
+type DrawAnimation = (raster: Raster, percent: number, progress: number) => void;
 
 export interface ChargeArt {
-  drawGauge: (raster: Raster, level: number) => void;
+  drawGauge: (raster: Raster, percent: number) => void;
   /** Loops, so `progress` 1 must look like 0. */
   drawCharging: DrawAnimation;
   drawPlugIn: DrawAnimation;
