@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { reloadPage } from "../browser/pageOptions";
 import type { FakeFiles } from "../fakes/FakeFiles";
-import { BluetoothSection, CallSection } from "./alertSections";
+import { AddressBookSection, BluetoothSection, CallSection } from "./alertSections";
 import { ButtonRow, type PhoneProps, Section, usePolling } from "./controls";
 import { RearSection } from "./RearSection";
 import { AudioSection, BatterySection, MotionSection } from "./sensorSections";
@@ -40,7 +40,7 @@ export function DevicePanel({ phone, files, onReinstall }: DevicePanelProps) {
         onClick={forceRender}
         onChange={forceRender}
       >
-        <div className="column pinned">
+        <div className="pinned">
           <RearSection phone={phone} />
           <ModelSection />
           <Section title="Data">
@@ -59,6 +59,7 @@ export function DevicePanel({ phone, files, onReinstall }: DevicePanelProps) {
           <AudioSection phone={phone} />
           <TimeSection phone={phone} />
           <CallSection phone={phone} />
+          <AddressBookSection phone={phone} />
           <BluetoothSection phone={phone} />
           <SystemSection phone={phone} />
           <Section title="Permissions">

@@ -31,7 +31,7 @@ function ResponseModeChoice({ service }: { service: { responseMode: ResponseMode
   );
 }
 
-function AddressBookSection({ phone: { contacts, appVisibility } }: PhoneProps) {
+export function AddressBookSection({ phone: { contacts, appVisibility } }: PhoneProps) {
   const [listName, setListName] = useState<keyof typeof CONTACT_LISTS>("sample");
 
   function selectList(name: keyof typeof CONTACT_LISTS) {
@@ -52,7 +52,7 @@ function AddressBookSection({ phone: { contacts, appVisibility } }: PhoneProps) 
   );
 }
 
-function IncomingCallSection({ phone: { calls } }: PhoneProps) {
+export function CallSection({ phone: { calls } }: PhoneProps) {
   const [callerLabel, setCallerLabel] = useState("Home");
   const caller = CALLERS.find(({ label }) => label === callerLabel) ?? CALLERS[0];
   const isRinging = calls.ringingCall !== null;
@@ -88,15 +88,6 @@ function IncomingCallSection({ phone: { calls } }: PhoneProps) {
         buttons={[{ label: "View call history", onClick: () => calls.markMissedCallsSeen() }]}
       />
     </Section>
-  );
-}
-
-export function CallSection({ phone }: PhoneProps) {
-  return (
-    <>
-      <IncomingCallSection phone={phone} />
-      <AddressBookSection phone={phone} />
-    </>
   );
 }
 

@@ -42,7 +42,7 @@ aside {
   overflow-y: auto;
 }
 
-.column {
+.pinned {
   display: grid;
   flex: 1 1 330px;
   gap: 8px;
@@ -105,6 +105,48 @@ aside {
   .pinned {
     position: sticky;
     top: 0;
+  }
+}
+
+/* In one column, a compact matrix stays in view while the controls that drive it scroll. */
+@media (width < 1120px) {
+  aside {
+    scroll-padding-top: 240px;
+  }
+  .pinned {
+    display: contents;
+  }
+  .pinned .card,
+  .sections {
+    flex-basis: 100%;
+    box-sizing: border-box;
+  }
+  .card:has(.rear) {
+    position: sticky;
+    top: 0;
+    z-index: 1;
+    grid-template-columns: min(168px, 44%) minmax(0, 1fr);
+    column-gap: 12px;
+    box-shadow:
+      0 0 0 8px var(--background),
+      0 -16px 0 8px var(--background);
+  }
+  .card:has(.rear) h2 {
+    grid-column: span 2;
+  }
+  .rear {
+    grid-row: span 2;
+    padding: 0;
+    background: none;
+  }
+  .rear + .row {
+    align-self: end;
+  }
+  .rear + .row + .row {
+    align-self: start;
+  }
+  .matrix {
+    width: 100%;
   }
 }
 

@@ -1,11 +1,11 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { isShallowEqual } from "../core/isShallowEqual";
 import { createBlankClip } from "../core/matrix/clip";
 import type { Clip } from "../models/Matrix";
 import type { ModuleHost } from "./ModuleHost";
 import type { ClipTarget } from "./selectOutput";
 import type { ModuleContext, Toy } from "./types";
-
-const MINUTE_MS = 60_000;
 
 interface CacheEntry {
   state: object;
@@ -46,7 +46,10 @@ export class ToyRenderer {
       createBlankClip(context.matrixSize);
     if (context.displayMode === "alwaysOn" && !context.isBound) {
       // Only the bound toy receives ticks, so the preview of any other expires on the minute.
-      clip = { ...clip, expiresAtMs: (Math.floor(context.timeMs / MINUTE_MS) + 1) * MINUTE_MS };
+      clip = {
+        ...clip,
+        expiresAtMs: (Math.floor(context.timeMs / millisecondsInMinute) + 1) * millisecondsInMinute,
+      };
     }
     this.cache.set(cacheKey, { state, context, clip });
     return clip;
