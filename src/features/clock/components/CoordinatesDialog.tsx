@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppDialog } from "../../../components/AppDialog";
-import { PillButton } from "../../../components/PillButton";
+import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { TextField } from "../../../components/TextField";
 import type { Coordinates } from "../../../models/Coordinates";
 import { type CoordinateAxis, parseCoordinate } from "../logic/parseCoordinate";
@@ -42,15 +41,11 @@ export function CoordinatesDialog({ initialLocation, onSubmit, onCancel }: Coord
   }
 
   return (
-    <AppDialog
+    <ConfirmDialog
       title={t("clock.coordinates.title")}
-      onDismiss={onCancel}
-      actions={
-        <>
-          <PillButton mode="text" label={t("common.cancel")} onPress={onCancel} />
-          <PillButton mode="text" label={t("common.save")} onPress={submitLocation} />
-        </>
-      }
+      confirmLabel={t("common.save")}
+      onConfirm={submitLocation}
+      onCancel={onCancel}
     >
       {AXES.map((axis) => (
         <TextField
@@ -67,6 +62,6 @@ export function CoordinatesDialog({ initialLocation, onSubmit, onCancel }: Coord
           onSubmitEditing={axis === "lon" ? submitLocation : undefined}
         />
       ))}
-    </AppDialog>
+    </ConfirmDialog>
   );
 }
