@@ -1,34 +1,17 @@
 import type { Frame as GifFrameInfo } from "omggif";
 
-const MAX_CODE_COUNT = 4096;
 const MAX_LITERAL_BIT_COUNT = 8;
-const END_OF_DATA = -1;
+const MAX_CODE_COUNT = 4096;
 
-/**
- * Returns a function that reads the next code, least significant bit first, from the sub-blocks at
- * `startOffset`. Its `codeRange` is 2 to the power of the code's bit count.
- */
-function createCodeReader(bytes: Uint8Array, startOffset: number) {
-  let offset = startOffset;
-  let blockEndOffset = startOffset;
-  let buffer = 0;
-  let bufferRange = 1;
-
-  return (codeRange: number): number => {
-    while (bufferRange < codeRange) {
-      if (offset === blockEndOffset) {
-        const blockLength = bytes[offset++];
-        if (blockLength === 0) return END_OF_DATA;
-        blockEndOffset = offset + blockLength;
-      }
-      buffer += bytes[offset++] * bufferRange;
-      bufferRange *= 256;
-    }
-    const code = buffer % codeRange;
-    buffer = (buffer - code) / codeRange;
-    bufferRange /= codeRange;
-    return code;
-  };
+/** Concatenates a frame's sub-blocks. Each starts with its length, and an empty one is the last. */
+function readLzwData(bytes: Uint8Array, frame: GifFrameInfo): Uint8Array {
+  const data = new Uint8Array(frame.data_length);
+  let byteCount = 0;
+  for (let offset = frame.data_offset + 1; bytes[offset] > 0; offset += bytes[offset] + 1) {
+    data.set(bytes.subarray(offset + 1, offset + 1 + bytes[offset]), byteCount);
+    byteCount += bytes[offset];
+  }
+  return data.subarray(0, byteCount);
 }
 
 /**
@@ -39,17 +22,31 @@ export function hasValidLzwData(bytes: Uint8Array, frame: GifFrameInfo): boolean
   const literalBitCount = bytes[frame.data_offset];
   if (literalBitCount < 1 || literalBitCount > MAX_LITERAL_BIT_COUNT) return false;
 
-  const readCode = createCodeReader(bytes, frame.data_offset + 1);
+  const data = readLzwData(bytes, frame);
+  const byteCount = data.length;
   const clearCode = 2 ** literalBitCount;
   const endCode = clearCode + 1;
   const sequenceLengths = new Uint16Array(MAX_CODE_COUNT).fill(1, 0, clearCode);
+  let offset = 0;
+  let unreadBits = 0;
+  // Each range is 2 to the power of a bit count.
+  let unreadRange = 1;
   let codeRange = 2 * clearCode;
   let nextCode = endCode + 1;
   let previousLength = 0;
   let remainingPixelCount = frame.width * frame.height;
 
   while (remainingPixelCount > 0) {
-    const code = readCode(codeRange);
+    // Codes are packed least significant bit first.
+    while (unreadRange < codeRange) {
+      if (offset === byteCount) return false;
+      unreadBits += data[offset++] * unreadRange;
+      unreadRange *= 256;
+    }
+    const code = unreadBits % codeRange;
+    unreadBits = (unreadBits - code) / codeRange;
+    unreadRange /= codeRange;
+
     if (code === clearCode) {
       codeRange = 2 * clearCode;
       nextCode = endCode + 1;
@@ -61,7 +58,7 @@ export function hasValidLzwData(bytes: Uint8Array, frame: GifFrameInfo): boolean
       sequenceLengths[nextCode++] = previousLength + 1;
       if (nextCode >= codeRange && codeRange < MAX_CODE_COUNT) codeRange *= 2;
     }
-    if (code === END_OF_DATA || code === endCode || code >= nextCode) return false;
+    if (code === endCode || code >= nextCode) return false;
 
     previousLength = sequenceLengths[code];
     remainingPixelCount -= previousLength;

@@ -1,8 +1,7 @@
 import type { RgbaImage } from "../../../../core/platform/types/files";
 import type { MatrixSize } from "../../../../models/Matrix";
-import { resampleImage } from "./resampleImage";
+import { CHANNEL_COUNT, resampleImage } from "./resampleImage";
 import {
-  CHANNEL_COUNT,
   type GrayFrame,
   type GrayImage,
   type ImageFrame,

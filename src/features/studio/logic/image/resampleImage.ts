@@ -1,6 +1,8 @@
 import { clamp } from "../../../../core/math";
 import type { RgbaImage } from "../../../../core/platform/types/files";
-import { CHANNEL_COUNT } from "./types";
+
+/** Bytes per pixel. Declared here, since Metro compiles each use of an import to a function call. */
+export const CHANNEL_COUNT = 4;
 
 /** Four pixels per LED at size 25: enough to crop and scale while the user changes an option. */
 export const MAX_IMAGE_SIDE_LENGTH = 100;

@@ -1,8 +1,6 @@
 import type { RgbaImage } from "../../../../core/platform/types/files";
 import type { MatrixSize } from "../../../../models/Matrix";
 
-/** Bytes per pixel of an `RgbaImage`. */
-export const CHANNEL_COUNT = 4;
 export const MAX_CHANNEL_VALUE = 255;
 
 /** A pixel with less alpha counts as background. */

@@ -45,12 +45,32 @@ it.each([
   expect(listGrays((await decodeBytes(bytes))[2])).toEqual(expectedGrays);
 });
 
-it("composes a selected frame over the skipped ones", async () => {
-  const gif = parseGif(createGif(2, 1, [{ pixels: [1, 1] }, { pixels: [3], width: 1 }]));
+it.each([
+  ["covers part of the canvas", { pixels: [2], width: 1 }, [255, 85]],
+  ["has transparent pixels", { pixels: [2, 0], transparent: 0 }, [255, 85]],
+  ["restores the previous content", { pixels: [2, 2], disposal: 3 }, [255, 85]],
+  ["clears the canvas", { pixels: [2, 2], disposal: 2 }, [255, null]],
+  ["is a key frame", { pixels: [2, 2] }, [255, 170]],
+])(
+  "composes a selected frame after a skipped one that %s",
+  async (_title, skippedFrame, expectedGrays) => {
+    const gif = parseGif(
+      createGif(2, 1, [{ pixels: [1, 1] }, skippedFrame, { pixels: [3], width: 1 }]),
+    );
 
-  const frames = await decodeGif({ ...gif, frames: gif.frames.slice(1) }, ignoreProgress);
+    const frames = await decodeGif({ ...gif, frames: gif.frames.slice(2) }, ignoreProgress);
 
-  expect(frames.map(listGrays)).toEqual([[255, 85]]);
+    expect(frames.map(listGrays)).toEqual([expectedGrays]);
+  },
+);
+
+it("decodes only the selected frames when every frame is a key frame", async () => {
+  const gif = parseGif(createRingGif(6, 4));
+  const decodeFrame = jest.spyOn(gif.reader, "decodeAndBlitFrameRGBA");
+
+  await decodeGif({ ...gif, frames: [gif.frames[1], gif.frames[4]] }, ignoreProgress);
+
+  expect(decodeFrame.mock.calls.map(([index]) => index)).toEqual([1, 4]);
 });
 
 it("reduces a frame to 100 pixels a side", async () => {
