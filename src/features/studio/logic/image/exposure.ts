@@ -5,6 +5,12 @@ import { type GrayFrame, MAX_CHANNEL_VALUE, MIN_OPAQUE_ALPHA } from "./types";
 /** A narrower range of lumas is noise in a flat colour, and is not stretched. */
 const MIN_LUMA_RANGE = 16;
 
+/** Limits the share of one luma, so that a background or flat art does not displace other tones. */
+const MAX_RELATIVE_FREQUENCY = 4;
+
+/** Added to every luma, so that greys that are far apart stay far apart. */
+const BASE_FREQUENCY = 0.5;
+
 /** Tones this close to 0 or 1 are usually a background, and do not count as midtones. */
 const MIDTONE_MARGIN = 0.05;
 
@@ -20,6 +26,17 @@ function computeHistogram(frames: GrayFrame[]): number[] {
     }
   }
   return counts;
+}
+
+/** Contrast-limited histogram equalisation: maps the indices of `counts` to ascending tones, 0-1. */
+function equalizeHistogram(counts: number[]): number[] {
+  const meanCount = Math.max(counts.reduce((total, count) => total + count) / counts.length, 1);
+  const cumulativeWeights = [0];
+  for (let index = 1; index < counts.length; index++) {
+    const weight = BASE_FREQUENCY + Math.min(counts[index] / meanCount, MAX_RELATIVE_FREQUENCY);
+    cumulativeWeights.push(cumulativeWeights[index - 1] + weight);
+  }
+  return cumulativeWeights.map((weight) => weight / cumulativeWeights[counts.length - 1]);
 }
 
 /** Returns the exponent that moves the mean midtone towards 0.5. */
@@ -51,8 +68,9 @@ export function computeExposureTable(
   const shouldStretch = !hasTransparentBackground && whitePoint - minLuma >= MIN_LUMA_RANGE;
   const blackPoint = shouldStretch ? minLuma : 0;
 
-  const tones = counts.map((_, luma) =>
-    clamp((luma - blackPoint) / (whitePoint - blackPoint), 0, 1),
+  const rangeTones = equalizeHistogram(counts.slice(blackPoint, whitePoint + 1));
+  const tones = counts.map(
+    (_, luma) => rangeTones[clamp(luma, blackPoint, whitePoint) - blackPoint],
   );
   const gamma = computeGamma(tones, counts);
   return tones.map((tone) => tone ** gamma);

@@ -9,6 +9,9 @@ const MAX_BLACK_LUMA = 24;
 const MIN_TRANSPARENT_FRACTION = 0.05;
 const MIN_WHITE_FRACTION = 0.25;
 
+/** The subject can extend into one corner. */
+const MIN_WHITE_CORNER_COUNT = 3;
+
 interface ImageAnalysis {
   hasTransparentBackground: boolean;
   /** True for art on white, and for black art on a transparent background. */
@@ -28,9 +31,11 @@ export function analyzeImage(image: RgbaImage): ImageAnalysis {
 
   const whiteFraction = lumas.filter((luma) => luma >= MIN_WHITE_LUMA).length / lumas.length;
   const cornerIndices = [0, image.width - 1, lumas.length - image.width, lumas.length - 1];
-  const hasWhiteCorners = cornerIndices.every((index) => lumas[index] >= MIN_WHITE_LUMA);
+  const whiteCornerCount = cornerIndices.filter((index) => lumas[index] >= MIN_WHITE_LUMA).length;
+  const hasWhiteBackground =
+    whiteCornerCount >= MIN_WHITE_CORNER_COUNT && whiteFraction >= MIN_WHITE_FRACTION;
   return {
     hasTransparentBackground,
-    needsInversion: hasWhiteCorners && whiteFraction >= MIN_WHITE_FRACTION && whiteFraction < 1,
+    needsInversion: hasWhiteBackground && whiteFraction < 1,
   };
 }

@@ -55,6 +55,12 @@ it.each([
   expect(convertMiddleRow(createColumnImage((x) => minGray + (x % 4) * 20))).toBe(".123.123.123.");
 });
 
+it("separates the close midtones of a picture that also has black and white", () => {
+  const image = createGrayImage(13, 13, (x, y) => [0, 255][x] ?? 50 + 4 * x + (y % 4));
+
+  expect(convertMiddleRow(image)).toBe(".311111222222");
+});
+
 it("uses one exposure for every frame of an animation", () => {
   const images = [85, 255].map((gray) => createColumnImage((x) => (x === 6 ? gray : 0)));
 
@@ -117,3 +123,15 @@ it.each([
 
   expect(analyzeImage(image).needsInversion).toBe(expectedResult);
 });
+
+it.each([
+  ["one corner", 3, true],
+  ["two corners", 13, false],
+])(
+  "decides whether art on white that covers %s needs inversion",
+  (_title, artWidth, expectedResult) => {
+    const image = createGrayImage(13, 13, (x, y) => (x < artWidth && y > 9 ? 0 : 255));
+
+    expect(analyzeImage(image).needsInversion).toBe(expectedResult);
+  },
+);
