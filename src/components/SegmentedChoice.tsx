@@ -35,7 +35,11 @@ export function SegmentedChoice<Value extends string | number>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            style={[styles.segment, isSelected ? selectedStyle : unselectedStyle]}
+            style={[
+              styles.segment,
+              options.length === 2 && styles.equalWidth,
+              isSelected ? selectedStyle : unselectedStyle,
+            ]}
             onPress={() => onSelect(option.value)}
           >
             <Text
@@ -63,5 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 2,
   },
+  // More than two labels fit at 130% font size only when their widths follow the text.
+  equalWidth: { flexBasis: 0 },
   label: { textAlign: "center" },
 });
