@@ -1,7 +1,6 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { sortedDrawingsAtom } from "../../src/atoms/drawingAtoms";
 import { ALERT_MODULES } from "../../src/features/alerts/logic/alertModules";
 import { SHADE_COLORS } from "../../src/features/studio/components/editor/canvasStyle";
 import type { StoredDrawing } from "../../src/models/Drawing";
@@ -54,10 +53,6 @@ export async function restartInStudio(device: TestDevice) {
   await device.killProcess();
   await openApp(device);
   await pressRow("Studio");
-}
-
-export function listSavedDrawings(device: TestDevice) {
-  return device.engine.store.get(sortedDrawingsAtom);
 }
 
 export async function saveWithName(name: string) {

@@ -128,6 +128,22 @@ export const scenes: Scene[] = [
     "This animation has 120 frames",
   ),
   createImportScene("import-photo", "Hills.png", createLandscapePng, "Import"),
+  createGalleryScene({
+    name: "import-photo-scaled-down",
+    device: "alwaysOn",
+    async openScene(preview) {
+      await importFile(preview, { name: "Hills.png", content: createLandscapePng() });
+      await preview.selectOption("25×25");
+    },
+  }),
+  createGalleryScene({
+    name: "import-gif-progress",
+    async openScene(preview) {
+      await suspendLongTasks(preview);
+      await importFile(preview, { name: "Rings.gif", content: createRingGif(12, 320) });
+      await preview.waitForHeading("Turning the GIF into dots");
+    },
+  }),
   createImportScene("import-gif", "Rings.gif", () => createRingGif(12, 200), "Import"),
   {
     name: "import-from-other-app",

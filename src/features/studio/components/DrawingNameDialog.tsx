@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppDialog } from "../../../components/AppDialog";
-import { PillButton } from "../../../components/PillButton";
+import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { TextField } from "../../../components/TextField";
 import { drawingNameSchema, MAX_DRAWING_NAME_LENGTH } from "../../../models/Drawing";
 
@@ -33,20 +32,12 @@ export function DrawingNameDialog({
   }
 
   return (
-    <AppDialog
+    <ConfirmDialog
       title={title}
-      onDismiss={onCancel}
-      actions={
-        <>
-          <PillButton mode="text" label={t("common.cancel")} onPress={onCancel} />
-          <PillButton
-            mode="text"
-            label={t("common.save")}
-            disabled={name === undefined}
-            onPress={submitName}
-          />
-        </>
-      }
+      confirmLabel={t("common.save")}
+      isConfirmDisabled={name === undefined}
+      onConfirm={submitName}
+      onCancel={onCancel}
     >
       <TextField
         autoFocus
@@ -61,6 +52,6 @@ export function DrawingNameDialog({
         onChangeText={setText}
         onSubmitEditing={submitName}
       />
-    </AppDialog>
+    </ConfirmDialog>
   );
 }

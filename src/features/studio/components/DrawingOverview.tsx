@@ -12,7 +12,7 @@ export function DrawingOverview({ drawing }: { drawing: DrawingContent }) {
   const { summary, attribution } = useDrawingSummary(drawing);
   return (
     <View style={styles.row}>
-      <DrawingPreview drawing={drawing} diameter={80} />
+      <DrawingPreview frames={drawing.frames} diameter={80} />
       <View style={styles.text}>
         <Text variant="titleMedium">{drawing.name}</Text>
         <SecondaryText>{summary}</SecondaryText>

@@ -1,27 +1,20 @@
-import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { type ComponentProps, useMemo } from "react";
 
 import { LoopPreview } from "../../../components/matrix/LoopPreview";
 import { renderDrawingFrame } from "../../../core/matrix/drawingFrames";
-import type { DrawingContent } from "../logic/drawingRecords";
+import { getMatrixSize } from "../../../core/matrix/mask";
+import type { StoredFrame } from "../../../models/Drawing";
 
-interface DrawingPreviewProps {
-  drawing: DrawingContent;
-  diameter: number;
+interface DrawingPreviewProps extends Omit<ComponentProps<typeof LoopPreview>, "frames"> {
+  /** Memoise this array: a new one is rendered again. */
+  frames: StoredFrame[];
 }
 
-/** Loops a drawing, saved or not, at its own size. */
-export function DrawingPreview({ drawing: { name, size, frames }, diameter }: DrawingPreviewProps) {
-  const { t } = useTranslation();
+/** Loops a drawing's frames at their own size. */
+export function DrawingPreview({ frames, ...previewProps }: DrawingPreviewProps) {
   const matrixFrames = useMemo(
-    () => frames.map((frame) => renderDrawingFrame(frame, size)),
-    [frames, size],
+    () => frames.map((frame) => renderDrawingFrame(frame, getMatrixSize(frame.pixels.length))),
+    [frames],
   );
-  return (
-    <LoopPreview
-      frames={matrixFrames}
-      diameter={diameter}
-      accessibilityLabel={t("toys.previewLabel", { name })}
-    />
-  );
+  return <LoopPreview frames={matrixFrames} {...previewProps} />;
 }

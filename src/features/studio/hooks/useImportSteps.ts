@@ -13,7 +13,7 @@ import { type FrameLimitMode, limitFrames } from "../logic/frameLimit";
 import type { ParsedGif } from "../logic/gif/parseGif";
 import type { ImageFrame } from "../logic/image/types";
 import type { ImportSource } from "../logic/importSource";
-import { useAddDrawing } from "./useAddDrawing";
+import { useDrawingWriter } from "./useDrawingWriter";
 import { useOpenGallery } from "./useOpenGallery";
 
 type ImportStep =
@@ -28,7 +28,7 @@ type ImportStep =
 export function useImportSteps({ id, file, origin }: ImportRequest, onEnd: () => void) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const addDrawing = useAddDrawing();
+  const { addDrawing } = useDrawingWriter();
   const openGallery = useOpenGallery();
   const setDecodedImage = useSetAtom(decodedImageAtom);
   const [step, setStep] = useState<ImportStep>({ type: "reading" });

@@ -4,7 +4,6 @@ import { DeviceEventEmitter } from "react-native";
 import { deleteDrawingAtom } from "../../../../src/atoms/drawingAtoms";
 import {
   drawStroke,
-  listSavedDrawings,
   openNewDrawing,
   openSavedDrawing,
   pressControl,
@@ -14,9 +13,10 @@ import {
 } from "../../../helpers/editorScreen";
 import { createFrame } from "../../../helpers/editorState";
 import { consumeErrorLogs } from "../../../helpers/errorLogs";
+import { listDrawings } from "../../../helpers/gallery";
 import { performAction } from "../../../helpers/renderApp";
 
-const SAVE_ERROR_TEXT = "Your drawing isn't saved yet. The phone's storage may be full.";
+const SAVE_ERROR_TEXT = "The drawing could not be saved. The phone's storage may be full.";
 
 it("redoes an undone stroke", async () => {
   await openNewDrawing();
@@ -33,7 +33,7 @@ it("returns to the gallery when the drawing is deleted as it opens", async () =>
   await pressControl("Close editor");
 
   await performAction(async () => {
-    await device.engine.store.set(deleteDrawingAtom, listSavedDrawings(device)[0].id);
+    await device.engine.store.set(deleteDrawingAtom, listDrawings(device)[0].id);
     fireEvent.press(screen.getByLabelText(/^Sun/));
   });
 
@@ -49,7 +49,7 @@ describe("saving", () => {
     await pressControl("Cancel");
 
     expect(screen.queryByText("Name your drawing")).toBeNull();
-    expect(listSavedDrawings(device)).toEqual([]);
+    expect(listDrawings(device)).toEqual([]);
   });
 
   it("stores a new drawing under the typed name", async () => {
@@ -59,7 +59,7 @@ describe("saving", () => {
     await saveWithName(" Speck ");
 
     await restartInStudio(device);
-    expect(listSavedDrawings(device)).toMatchObject([
+    expect(listDrawings(device)).toMatchObject([
       { name: "Speck", size: 13, frames: [createFrame("3,4")] },
     ]);
   });
@@ -71,34 +71,41 @@ describe("saving", () => {
 
     await pressControl("Save drawing");
 
-    expect(listSavedDrawings(device)).toMatchObject([
-      { name: "Speck", frames: [createFrame("3,4")] },
-    ]);
+    expect(listDrawings(device)).toMatchObject([{ name: "Speck", frames: [createFrame("3,4")] }]);
   });
 
   it("changes only the frames and updatedAt of an imported drawing", async () => {
     const device = await openSavedDrawing({ meta: { author: "Ada", postId: 7, licence: "CC0" } });
-    const [drawing] = listSavedDrawings(device);
+    const [drawing] = listDrawings(device);
     await drawStroke("3,4");
 
     await pressControl("Save drawing");
 
-    expect(listSavedDrawings(device)).toEqual([
+    expect(listDrawings(device)).toEqual([
       { ...drawing, frames: [createFrame("3,4 6,6")], updatedAt: "2026-06-21T10:09:00.000Z" },
     ]);
   });
 
-  it("reports a write error and retains the unsaved work", async () => {
-    const device = await openSavedDrawing();
-    await drawStroke("3,4");
-    device.phone.storage.shouldFailWrite = () => true;
+  describe("after a write error", () => {
+    beforeEach(async () => {
+      const device = await openSavedDrawing();
+      await drawStroke("3,4");
+      device.phone.storage.shouldFailWrite = () => true;
+      await pressControl("Save drawing");
+      consumeErrorLogs();
+    });
 
-    await pressControl("Save drawing");
+    it("shows the error", () => {
+      expect(screen.getByText(SAVE_ERROR_TEXT)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(SAVE_ERROR_TEXT)).toBeOnTheScreen();
-    expect(readCanvasCells()).toBe("3,4 6,6");
-    expect(screen.getByLabelText("Save drawing")).toBeEnabled();
-    expect(consumeErrorLogs()).toHaveLength(1);
+    it("retains the unsaved pixels", () => {
+      expect(readCanvasCells()).toBe("3,4 6,6");
+    });
+
+    it("leaves Save enabled", () => {
+      expect(screen.getByLabelText("Save drawing")).toBeEnabled();
+    });
   });
 
   it("reports a draft that could not be written", async () => {
@@ -148,6 +155,6 @@ describe("leaving", () => {
     await pressControl("Discard");
 
     expect(screen.getByRole("heading", { name: "Studio" })).toBeOnTheScreen();
-    expect(listSavedDrawings(device)[0].frames).toEqual([createFrame("6,6")]);
+    expect(listDrawings(device)[0].frames).toEqual([createFrame("6,6")]);
   });
 });

@@ -1,38 +1,13 @@
-import { useAtomValue } from "jotai";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { matrixSizeAtom } from "../../../../atoms/deviceAtoms";
-import { createLoopClip } from "../../../../core/matrix/clip";
-import { renderDrawingFrame } from "../../../../core/matrix/drawingFrames";
-import { useServices } from "../../../../hooks/useEngine";
-import { useSendToMatrix } from "../../../../hooks/useSendToMatrix";
 import { spacing } from "../../../../theme/spacing";
 import { useEditorReducer, useEditorValue } from "../../hooks/editor/useEditorState";
 import { resetZoom } from "../../logic/editor/gesture";
 import { cycleMirrorMode, toggleOnionSkin } from "../../logic/editor/toolReducers";
+import { SendButton } from "./SendButton";
 import { SquareButton } from "./SquareButton";
-
-function SendButton() {
-  const { t } = useTranslation();
-  const { scheduler } = useServices();
-  const sendToMatrix = useSendToMatrix();
-  const matrixSize = useAtomValue(matrixSizeAtom);
-  const frames = useEditorValue((state) => state.document.frames);
-
-  if (!sendToMatrix) return null;
-  return (
-    <SquareButton
-      icon="cellphone-arrow-down"
-      label={t("common.sendToBack.label")}
-      onPress={() => {
-        const matrixFrames = frames.map((frame) => renderDrawingFrame(frame, matrixSize));
-        sendToMatrix({ clip: createLoopClip(matrixFrames, scheduler.getTimeMs()) });
-      }}
-    />
-  );
-}
 
 /** The buttons in the corners of the canvas. Memoised, since pointer moves render the parent. */
 export const CanvasControls = memo(() => {

@@ -8,15 +8,11 @@ import type { StoredDrawing } from "../../../../models/Drawing";
 interface DiscardDraftDialogProps {
   draft: StoredDrawing;
   cancelLabel?: string;
-  onDiscarded: () => void;
+  onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function DiscardDraftDialog({
-  draft,
-  onDiscarded,
-  ...dialogProps
-}: DiscardDraftDialogProps) {
+export function DiscardDraftDialog({ draft, onConfirm, ...dialogProps }: DiscardDraftDialogProps) {
   const { t } = useTranslation();
   const deleteDraft = useSetAtom(deleteDraftAtom);
   return (
@@ -27,7 +23,7 @@ export function DiscardDraftDialog({
       confirmLabel={t("editor.discard.confirm")}
       onConfirm={() => {
         deleteDraft(draft.id);
-        onDiscarded();
+        onConfirm();
       }}
       {...dialogProps}
     />

@@ -6,12 +6,12 @@ import { Text, useTheme } from "react-native-paper";
 
 import { loadDraftsAtom, unclaimedDraftsAtom } from "../../../../atoms/draftAtoms";
 import { Card } from "../../../../components/Card";
+import { MatrixStill } from "../../../../components/matrix/MatrixStill";
 import { PillButton } from "../../../../components/PillButton";
-import { findPosterFrameIndex } from "../../../../core/matrix/playback";
+import { renderPosterFrame } from "../../../../core/matrix/drawingFrames";
 import { useAppNavigation } from "../../../../hooks/useAppNavigation";
 import { spacing } from "../../../../theme/spacing";
 import { DiscardDraftDialog } from "./DiscardDraftDialog";
-import { FramePreview } from "./FramePreview";
 
 /** Offers the most recent draft that no editor has open. Renders nothing when there is none. */
 export function DraftNotice() {
@@ -29,13 +29,12 @@ export function DraftNotice() {
   const draft = drafts.at(0);
   if (!draft) return null;
 
-  const framePixels = draft.frames.map((frame) => frame.pixels);
   const textStyle = { color: colors.onPrimaryContainer };
   const closeDialog = () => setIsDialogOpen(false);
   return (
     <Card style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
       <View style={styles.summary}>
-        <FramePreview pixels={framePixels[findPosterFrameIndex(framePixels)]} diameter={64} />
+        <MatrixStill levels={renderPosterFrame(draft, draft.size).levels} diameter={64} />
         <View style={styles.text}>
           <Text variant="titleMedium" style={textStyle}>
             {t("editor.draft.title", { count: drafts.length })}
@@ -59,7 +58,7 @@ export function DraftNotice() {
         />
       </View>
       {isDialogOpen && (
-        <DiscardDraftDialog draft={draft} onDiscarded={closeDialog} onCancel={closeDialog} />
+        <DiscardDraftDialog draft={draft} onConfirm={closeDialog} onCancel={closeDialog} />
       )}
     </Card>
   );

@@ -20,7 +20,7 @@ export function DurationStepper() {
         disabled={durationMs <= MIN_FRAME_DURATION_MS}
         onPress={() => applyReducer(decreaseDuration)}
       />
-      <Text variant="titleMedium" aria-live="polite" style={styles.value}>
+      <Text variant="titleMedium" accessibilityLiveRegion="polite" style={styles.value}>
         {t("editor.duration.value", { durationMs })}
       </Text>
       <IconAction

@@ -5,28 +5,17 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useTheme } from "react-native-paper";
 
 import { buildLevelPaths } from "../../../../components/matrix/levelPaths";
-import { LoopPreview } from "../../../../components/matrix/LoopPreview";
 import { MatrixDisc } from "../../../../components/matrix/MatrixDisc";
-import { renderDrawingFrame } from "../../../../core/matrix/drawingFrames";
 import { radius, spacing } from "../../../../theme/spacing";
 import { matrixColors } from "../../../../theme/themes";
 import { useCanvasGesture } from "../../hooks/editor/useCanvasGesture";
 import { MIN_DISC_DIAMETER, useCanvasLayout } from "../../hooks/editor/useCanvasLayout";
 import { useEditorValue } from "../../hooks/editor/useEditorState";
 import { getVisiblePixels } from "../../logic/editor/editorState";
+import { DrawingPreview } from "../DrawingPreview";
 import { CanvasControls } from "./CanvasControls";
 import { CanvasGrid } from "./CanvasGrid";
 import { ShadePaths } from "./LedPaths";
-
-function Playback({ diameter }: { diameter: number }) {
-  const size = useEditorValue((state) => state.size);
-  const frames = useEditorValue((state) => state.document.frames);
-  const matrixFrames = useMemo(
-    () => frames.map((frame) => renderDrawingFrame(frame, size)),
-    [frames, size],
-  );
-  return <LoopPreview isUserInitiated frames={matrixFrames} diameter={diameter} />;
-}
 
 /** Fills the free height with the grid, and its corners with a small live preview and buttons. */
 export function EditorCanvas() {
@@ -35,6 +24,7 @@ export function EditorCanvas() {
   const { layout, previewDiameter, onLayout } = useCanvasLayout();
   const gesture = useCanvasGesture(layout);
   const size = useEditorValue((state) => state.size);
+  const frames = useEditorValue((state) => state.document.frames);
   const isPlaying = useEditorValue((state) => state.isPlaying);
   const pixels = useEditorValue(getVisiblePixels);
   const paths = useMemo(() => buildLevelPaths(pixels), [pixels]);
@@ -50,7 +40,7 @@ export function EditorCanvas() {
           style={styles.canvas}
         >
           {isPlaying ? (
-            <Playback diameter={layout.diameter} />
+            <DrawingPreview isUserInitiated frames={frames} diameter={layout.diameter} />
           ) : (
             <CanvasGrid layout={layout} paths={paths} />
           )}

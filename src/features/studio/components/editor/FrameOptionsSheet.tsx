@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { BottomSheet } from "../../../../components/BottomSheet";
-import { Card } from "../../../../components/Card";
 import { SliderCard } from "../../../../components/SliderCard";
-import { MIN_TOUCH_TARGET, spacing } from "../../../../theme/spacing";
+import { spacing } from "../../../../theme/spacing";
 import { useEditorReducer, useEditorValue } from "../../hooks/editor/useEditorState";
-import { type FrameAction, useFrameActions } from "../../hooks/editor/useFrameActions";
+import { useFrameActions } from "../../hooks/editor/useFrameActions";
 import {
   applyDurationToAllFrames,
   dragDuration,
@@ -15,21 +13,7 @@ import {
   endDurationDrag,
   hasUniformDuration,
 } from "../../logic/editor/durationReducers";
-
-function ActionRow({ label, icon, disabled, onPress }: FrameAction) {
-  const { colors } = useTheme();
-  const color = disabled ? colors.onSurfaceDisabled : colors.onSurface;
-  return (
-    <TouchableRipple role="button" aria-label={label} disabled={disabled} onPress={onPress}>
-      <View style={styles.row}>
-        <Icon source={icon} size={24} color={color} />
-        <Text variant="bodyLarge" style={[styles.label, { color }]}>
-          {label}
-        </Text>
-      </View>
-    </TouchableRipple>
-  );
-}
+import { MenuCard, type MenuItem } from "../MenuCard";
 
 export function FrameOptionsSheet({ onDismiss }: { onDismiss: () => void }) {
   const { t } = useTranslation();
@@ -39,7 +23,7 @@ export function FrameOptionsSheet({ onDismiss }: { onDismiss: () => void }) {
   const isDurationUniform = useEditorValue(hasUniformDuration);
 
   const { durationMs } = frames[frameIndex];
-  const rows: FrameAction[] = [
+  const items: MenuItem[] = [
     {
       label: t("editor.duration.applyToAll", { durationMs }),
       icon: "timer-outline",
@@ -50,8 +34,13 @@ export function FrameOptionsSheet({ onDismiss }: { onDismiss: () => void }) {
     actions.moveEarlier,
     actions.moveLater,
     actions.clear,
-    actions.delete,
+    { ...actions.delete, isDestructive: true },
   ];
+
+  function selectItem(item: MenuItem) {
+    item.onPress();
+    onDismiss();
+  }
 
   return (
     <BottomSheet
@@ -70,18 +59,7 @@ export function FrameOptionsSheet({ onDismiss }: { onDismiss: () => void }) {
           }
           onSlidingComplete={() => applyReducer(endDurationDrag)}
         />
-        <Card isPadded={false} style={styles.rows}>
-          {rows.map((row) => (
-            <ActionRow
-              key={row.icon}
-              {...row}
-              onPress={() => {
-                row.onPress();
-                onDismiss();
-              }}
-            />
-          ))}
-        </Card>
+        <MenuCard items={items.map((item) => ({ ...item, onPress: () => selectItem(item) }))} />
       </ScrollView>
     </BottomSheet>
   );
@@ -89,13 +67,4 @@ export function FrameOptionsSheet({ onDismiss }: { onDismiss: () => void }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
-  rows: { paddingVertical: spacing.xs },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.lg,
-    minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: spacing.lg,
-  },
-  label: { flex: 1 },
 });

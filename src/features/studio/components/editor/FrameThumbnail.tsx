@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
@@ -7,7 +8,7 @@ import { useEditorReducer, useEditorValue } from "../../hooks/editor/useEditorSt
 import { getSelectedFrame } from "../../logic/editor/editorState";
 import { selectFrame } from "../../logic/editor/frameReducers";
 import type { EditorFrame } from "../../logic/editor/types";
-import { FramePreview } from "./FramePreview";
+import { DrawingPreview } from "../DrawingPreview";
 
 /** The outer diameter of the selection ring, in dp. */
 export const THUMBNAIL_WIDTH = 56;
@@ -25,6 +26,7 @@ export function FrameThumbnail({ frame, index, hasNumber }: FrameThumbnailProps)
   const { colors } = useTheme();
   const applyReducer = useEditorReducer();
   const isSelected = useEditorValue((state) => getSelectedFrame(state).id === frame.id);
+  const frames = useMemo(() => [frame], [frame]);
   return (
     <TouchableRipple
       borderless
@@ -36,7 +38,7 @@ export function FrameThumbnail({ frame, index, hasNumber }: FrameThumbnailProps)
     >
       <View style={styles.content}>
         <View style={[styles.ring, isSelected && { borderColor: colors.primary }]}>
-          <FramePreview pixels={frame.pixels} diameter={PREVIEW_DIAMETER} />
+          <DrawingPreview frames={frames} diameter={PREVIEW_DIAMETER} />
         </View>
         {hasNumber && (
           <Text

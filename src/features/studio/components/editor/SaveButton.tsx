@@ -1,12 +1,10 @@
-import { useSetAtom } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { saveDrawingAtom } from "../../../../atoms/drawingAtoms";
 import { PillButton } from "../../../../components/PillButton";
-import { useServices } from "../../../../hooks/useEngine";
 import { useSnackbar } from "../../../../hooks/useSnackbar";
 import type { StoredDrawing } from "../../../../models/Drawing";
+import { useDrawingWriter } from "../../hooks/useDrawingWriter";
 import { DrawingNameDialog } from "../DrawingNameDialog";
 
 interface SaveButtonProps {
@@ -18,16 +16,14 @@ interface SaveButtonProps {
 
 export function SaveButton({ drawing, isNew, isDirty }: SaveButtonProps) {
   const { t } = useTranslation();
-  const { scheduler } = useServices();
   const showSnackbar = useSnackbar();
-  const saveDrawing = useSetAtom(saveDrawingAtom);
+  const { saveDrawing } = useDrawingWriter();
   const [isNameDialogOpen, setIsNameDialogOpen] = useState(false);
 
   async function saveWithName(name: string) {
-    const updatedAt = new Date(scheduler.getTimeMs()).toISOString();
-    const isSaved = await saveDrawing({ ...drawing, name, updatedAt });
-    showSnackbar(t(isSaved ? "editor.save.succeeded" : "editor.save.failed"));
-    if (isSaved) setIsNameDialogOpen(false);
+    if (!(await saveDrawing({ ...drawing, name }))) return;
+    showSnackbar(t("editor.save.succeeded"));
+    setIsNameDialogOpen(false);
   }
 
   return (
@@ -40,7 +36,7 @@ export function SaveButton({ drawing, isNew, isDirty }: SaveButtonProps) {
       />
       {isNameDialogOpen && (
         <DrawingNameDialog
-          title={t("editor.save.title")}
+          title={t("studio.nameTitle")}
           initialName={drawing.name}
           onSubmit={saveWithName}
           onCancel={() => setIsNameDialogOpen(false)}

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
-import { MIN_TOUCH_TARGET, radius, spacing } from "../../../../theme/spacing";
+import { MIN_TOUCH_TARGET, radius } from "../../../../theme/spacing";
 import { matrixColors } from "../../../../theme/themes";
 import { useEditorReducer, useEditorValue } from "../../hooks/editor/useEditorState";
 import { selectShade } from "../../logic/editor/toolReducers";
@@ -54,12 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 2,
   },
-  content: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.sm,
-  },
+  content: { flexDirection: "row", alignItems: "center", justifyContent: "space-evenly" },
   swatch: {
     width: 24,
     height: 24,

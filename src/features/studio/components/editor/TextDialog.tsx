@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppDialog } from "../../../../components/AppDialog";
-import { PillButton } from "../../../../components/PillButton";
+import { ConfirmDialog } from "../../../../components/ConfirmDialog";
 import { TextField } from "../../../../components/TextField";
 import { useEditorReducer, useEditorValue } from "../../hooks/editor/useEditorState";
 import { parseText } from "../../logic/editor/text";
@@ -26,23 +25,13 @@ export function TextDialog() {
     if (result.status === "valid") applyReducer((state) => insertText(state, result.text));
   }
 
-  const closeDialog = () => applyReducer(cancelTextEntry);
-
   return (
-    <AppDialog
+    <ConfirmDialog
       title={t("editor.text.title")}
-      onDismiss={closeDialog}
-      actions={
-        <>
-          <PillButton mode="text" label={t("common.cancel")} onPress={closeDialog} />
-          <PillButton
-            mode="text"
-            label={t("editor.text.confirm")}
-            disabled={result.status !== "valid"}
-            onPress={submitText}
-          />
-        </>
-      }
+      confirmLabel={t("editor.text.confirm")}
+      isConfirmDisabled={result.status !== "valid"}
+      onConfirm={submitText}
+      onCancel={() => applyReducer(cancelTextEntry)}
     >
       <TextField
         autoFocus
@@ -54,6 +43,6 @@ export function TextDialog() {
         onChangeText={setInput}
         onSubmitEditing={submitText}
       />
-    </AppDialog>
+    </ConfirmDialog>
   );
 }

@@ -1,14 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAddDrawing } from "../../hooks/useAddDrawing";
 import { useCanvasMembership } from "../../hooks/useCanvasMembership";
+import { useDrawingWriter } from "../../hooks/useDrawingWriter";
 import { useShareFile } from "../../hooks/useShareFile";
 import { appendNameSuffix } from "../../logic/drawingRecords";
 import { createGifFile, createJsonFile } from "../../logic/exportFiles";
+import type { MenuItem } from "../MenuCard";
 import { TaskDialog } from "../TaskDialog";
 import { DeleteDrawingDialog } from "./DeleteDrawingDialog";
-import { DrawingMenu, type MenuItem } from "./DrawingMenu";
+import { DrawingMenu } from "./DrawingMenu";
 import { RenameDrawingDialog } from "./RenameDrawingDialog";
 import type { DrawingActionProps } from "./types";
 
@@ -16,7 +17,7 @@ import type { DrawingActionProps } from "./types";
 export function DrawingActions(props: DrawingActionProps) {
   const { drawing, onClose } = props;
   const { t } = useTranslation();
-  const addDrawing = useAddDrawing();
+  const { addDrawing } = useDrawingWriter();
   const { isOnCanvas, addToCanvas, removeFromCanvas } = useCanvasMembership(drawing.id);
   const { shareFile, reportShareFailure } = useShareFile(onClose);
   const [step, setStep] = useState<"menu" | "rename" | "encodeGif" | "delete">("menu");
@@ -67,12 +68,5 @@ export function DrawingActions(props: DrawingActionProps) {
       onPress: () => setStep("delete"),
     },
   ];
-  return (
-    <DrawingMenu
-      title={t("studio.menu.title")}
-      drawing={drawing}
-      items={items}
-      onDismiss={onClose}
-    />
-  );
+  return <DrawingMenu items={items} {...props} />;
 }

@@ -1,57 +1,25 @@
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { Icon, useTheme } from "react-native-paper";
 
-import { matrixSizeAtom } from "../../../../atoms/deviceAtoms";
 import { BottomSheet } from "../../../../components/BottomSheet";
-import { Card } from "../../../../components/Card";
-import { Hint } from "../../../../components/Hint";
-import { ListRow } from "../../../../components/ListRow";
-import type { Action } from "../../../../components/types";
-import type { StoredDrawing } from "../../../../models/Drawing";
 import { spacing } from "../../../../theme/spacing";
 import { DrawingOverview } from "../DrawingOverview";
+import { MenuCard, type MenuItem } from "../MenuCard";
+import { ScaleDownHint } from "../ScaleDownHint";
+import type { DrawingActionProps } from "./types";
 
-export interface MenuItem extends Required<Action> {
-  isDestructive?: boolean;
-}
-
-interface DrawingMenuProps {
-  title: string;
-  drawing: StoredDrawing;
+interface DrawingMenuProps extends DrawingActionProps {
   items: MenuItem[];
-  onDismiss: () => void;
 }
 
-export function DrawingMenu({ title, drawing, items, onDismiss }: DrawingMenuProps) {
+export function DrawingMenu({ drawing, items, onClose }: DrawingMenuProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const matrixSize = useAtomValue(matrixSizeAtom);
   return (
-    <BottomSheet title={title} onDismiss={onDismiss}>
+    <BottomSheet title={t("studio.menu.title")} onDismiss={onClose}>
       <ScrollView contentContainerStyle={styles.content}>
         <DrawingOverview drawing={drawing} />
-        <Card isPadded={false}>
-          {items.map(({ label, icon, isDestructive, onPress }) => (
-            <ListRow
-              key={label}
-              title={label}
-              hasChevron={false}
-              leading={
-                <Icon
-                  source={icon}
-                  size={24}
-                  color={isDestructive ? colors.error : colors.onSurfaceVariant}
-                />
-              }
-              onPress={onPress}
-            />
-          ))}
-        </Card>
-        {drawing.size > matrixSize && (
-          <Hint icon="arrow-collapse">{t("common.animationPicker.scaledDownWarning")}</Hint>
-        )}
+        <ScaleDownHint size={drawing.size} />
+        <MenuCard items={items} />
       </ScrollView>
     </BottomSheet>
   );

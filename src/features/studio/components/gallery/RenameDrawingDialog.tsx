@@ -1,22 +1,15 @@
-import { useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 
-import { saveDrawingAtom } from "../../../../atoms/drawingAtoms";
-import { useServices } from "../../../../hooks/useEngine";
-import { useSnackbar } from "../../../../hooks/useSnackbar";
+import { useDrawingWriter } from "../../hooks/useDrawingWriter";
 import { DrawingNameDialog } from "../DrawingNameDialog";
 import type { DrawingActionProps } from "./types";
 
 export function RenameDrawingDialog({ drawing, onClose }: DrawingActionProps) {
   const { t } = useTranslation();
-  const { scheduler } = useServices();
-  const showSnackbar = useSnackbar();
-  const saveDrawing = useSetAtom(saveDrawingAtom);
+  const { saveDrawing } = useDrawingWriter();
 
   async function renameDrawing(name: string) {
-    const updatedAt = new Date(scheduler.getTimeMs()).toISOString();
-    if (await saveDrawing({ ...drawing, name, updatedAt })) onClose();
-    else showSnackbar(t("studio.saveFailed"));
+    if (name === drawing.name || (await saveDrawing({ ...drawing, name }))) onClose();
   }
 
   return (

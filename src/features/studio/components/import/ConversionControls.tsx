@@ -7,6 +7,7 @@ import { SliderCard } from "../../../../components/SliderCard";
 import { ToggleSwitch } from "../../../../components/ToggleSwitch";
 import { MATRIX_SIZES } from "../../../../models/Matrix";
 import { type ConversionOptions, MAX_CONTRAST, SCALE_MODES } from "../../logic/image/types";
+import { ScaleDownHint } from "../ScaleDownHint";
 
 const CONTRAST_STEP = 5;
 const SWITCH_OPTION_NAMES = ["isInverted", "isDithered"] as const;
@@ -34,6 +35,7 @@ export function ConversionControls({ options, onChange }: ConversionControlsProp
           onSelect={(size) => onChange({ size })}
         />
       </Card>
+      <ScaleDownHint size={options.size} />
       <SliderCard
         label={t("studio.conversion.contrast")}
         value={options.contrast}

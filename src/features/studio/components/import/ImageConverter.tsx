@@ -7,7 +7,7 @@ import { SecondaryText } from "../../../../components/SecondaryText";
 import { useAppNavigation } from "../../../../hooks/useAppNavigation";
 import { spacing } from "../../../../theme/spacing";
 import type { DecodedImage } from "../../atoms/importAtoms";
-import { useAddDrawing } from "../../hooks/useAddDrawing";
+import { useDrawingWriter } from "../../hooks/useDrawingWriter";
 import { useImageConversion } from "../../hooks/useImageConversion";
 import { useOpenGallery } from "../../hooks/useOpenGallery";
 import { DrawingNameDialog } from "../DrawingNameDialog";
@@ -15,20 +15,20 @@ import { DrawingPreview } from "../DrawingPreview";
 import { ConversionControls } from "./ConversionControls";
 
 const PREVIEW_HEIGHT_RATIO = 0.29;
+const MAX_PREVIEW_DIAMETER = 280;
 
 /** The live preview, which stays in view while the options below it scroll. */
 export function ImageConverter({ image }: { image: DecodedImage }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const navigation = useAppNavigation();
-  const addDrawing = useAddDrawing();
+  const { addDrawing } = useDrawingWriter();
   const openGallery = useOpenGallery();
   const { frames, options, updateOptions } = useImageConversion(image.frames);
   const [isNameDialogOpen, setIsNameDialogOpen] = useState(false);
-  const drawing = { name: image.name, size: options.size, frames };
 
   async function saveDrawing(name: string) {
-    if (!(await addDrawing({ ...drawing, name }))) return;
+    if (!(await addDrawing({ name, size: options.size, frames }))) return;
     navigation.goBack();
     openGallery();
   }
@@ -36,7 +36,11 @@ export function ImageConverter({ image }: { image: DecodedImage }) {
   return (
     <>
       <View style={styles.preview}>
-        <DrawingPreview drawing={drawing} diameter={Math.round(height * PREVIEW_HEIGHT_RATIO)} />
+        <DrawingPreview
+          frames={frames}
+          diameter={Math.min(Math.round(height * PREVIEW_HEIGHT_RATIO), MAX_PREVIEW_DIAMETER)}
+          accessibilityLabel={t("toys.previewLabel", { name: image.name })}
+        />
         <SecondaryText>{t("studio.frameCount", { count: frames.length })}</SecondaryText>
       </View>
       <ScrollView contentContainerStyle={styles.controls}>
@@ -50,7 +54,7 @@ export function ImageConverter({ image }: { image: DecodedImage }) {
       />
       {isNameDialogOpen && (
         <DrawingNameDialog
-          title={t("studio.conversion.nameTitle")}
+          title={t("studio.nameTitle")}
           initialName={image.name}
           onSubmit={saveDrawing}
           onCancel={() => setIsNameDialogOpen(false)}

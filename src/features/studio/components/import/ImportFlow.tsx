@@ -2,14 +2,15 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { matrixSizeAtom } from "../../../../atoms/deviceAtoms";
+import { ConfirmDialog } from "../../../../components/ConfirmDialog";
 import { useServices } from "../../../../hooks/useEngine";
 import type { ImportRequest } from "../../atoms/importAtoms";
 import { useImportSteps } from "../../hooks/useImportSteps";
 import { decodeGif } from "../../logic/gif/decodeGif";
 import { readImportSource } from "../../logic/importSource";
+import { DrawingOverview } from "../DrawingOverview";
 import { TaskDialog } from "../TaskDialog";
 import { FrameLimitDialog } from "./FrameLimitDialog";
-import { ImportConfirmationDialog } from "./ImportConfirmationDialog";
 import { ImportErrorDialog } from "./ImportErrorDialog";
 
 interface ImportFlowProps {
@@ -57,11 +58,14 @@ export function ImportFlow({ request, onEnd }: ImportFlowProps) {
       );
     case "confirmation":
       return (
-        <ImportConfirmationDialog
-          drawing={step.drawing}
+        <ConfirmDialog
+          title={t("studio.import.confirmationTitle")}
+          confirmLabel={t("studio.import.add")}
           onConfirm={() => actions.saveDrawing(step.drawing)}
           onCancel={onEnd}
-        />
+        >
+          <DrawingOverview drawing={step.drawing} />
+        </ConfirmDialog>
       );
     case "saving":
       return null;

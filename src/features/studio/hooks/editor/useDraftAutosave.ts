@@ -31,6 +31,6 @@ export function useDraftAutosave(drawing: StoredDrawing, isDirty: boolean): void
   }, [drawing, isDirty, saveDraft, deleteDraft]);
 
   useEffect(() => {
-    if (hasSaveError) showSnackbar(t("editor.save.failed"));
+    if (hasSaveError) showSnackbar(t("studio.saveFailed"));
   }, [hasSaveError, showSnackbar, t]);
 }

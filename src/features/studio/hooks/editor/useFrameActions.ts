@@ -13,13 +13,6 @@ import { togglePlayback } from "../../logic/editor/toolReducers";
 import type { EditorReducer } from "../../logic/editor/types";
 import { useEditorReducer, useEditorValue } from "./useEditorState";
 
-export interface FrameAction {
-  label: string;
-  icon: IconName;
-  disabled: boolean;
-  onPress: () => void;
-}
-
 /** The operations on the selected frame, as button props. */
 export function useFrameActions() {
   const { t } = useTranslation();
@@ -35,7 +28,7 @@ export function useFrameActions() {
     icon: IconName,
     reducer: EditorReducer,
     isEnabled = true,
-  ): FrameAction => ({ label, icon, disabled: !isEnabled, onPress: () => applyReducer(reducer) });
+  ) => ({ label, icon, disabled: !isEnabled, onPress: () => applyReducer(reducer) });
 
   return {
     play: isPlaying

@@ -1,7 +1,6 @@
 import { atom, type PrimitiveAtom, useSetAtom } from "jotai";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { v4 as createUuid } from "uuid";
 
 import { servicesAtom } from "../../../../atoms/databaseAtoms";
 import { draftsAtom, loadDraftsAtom, unclaimedDraftsAtom } from "../../../../atoms/draftAtoms";
@@ -9,8 +8,8 @@ import { loadAllDrawingsAtom, loadedDrawingsAtom } from "../../../../atoms/drawi
 import { useAppNavigation } from "../../../../hooks/useAppNavigation";
 import { useSnackbar } from "../../../../hooks/useSnackbar";
 import type { StoredDrawing } from "../../../../models/Drawing";
-import type { MatrixSize } from "../../../../models/Matrix";
 import type { StackRoutes } from "../../../../models/Routes";
+import { createDrawingRecord } from "../../logic/drawingRecords";
 import { createBlankFrame, createEditorState } from "../../logic/editor/editorState";
 import { replaceFrames } from "../../logic/editor/frameReducers";
 import type { EditorState } from "../../logic/editor/types";
@@ -24,12 +23,6 @@ interface OpenedDrawing {
   hasRestoredDraft: boolean;
 }
 
-function createBlankDrawing(name: string, size: MatrixSize, timeMs: number): StoredDrawing {
-  const createdAt = new Date(timeMs).toISOString();
-  const frames = [createBlankFrame(size)];
-  return { id: createUuid(), name, size, frames, createdAt, updatedAt: createdAt };
-}
-
 /** A draft opens as one undo step on top of `drawing`, so both versions stay reachable. */
 function openDrawing(drawing: StoredDrawing, draft = drawing): OpenedDrawing {
   const state = replaceFrames(createEditorState(drawing.size, drawing.frames), draft.frames);
@@ -39,8 +32,12 @@ function openDrawing(drawing: StoredDrawing, draft = drawing): OpenedDrawing {
 
 const openRouteAtom = atom(null, async (get, set, params: EditorParams, defaultName: string) => {
   if (params.source === "new") {
-    const timeMs = get(servicesAtom).scheduler.getTimeMs();
-    return openDrawing(createBlankDrawing(defaultName, params.size, timeMs));
+    const content = {
+      name: defaultName,
+      size: params.size,
+      frames: [createBlankFrame(params.size)],
+    };
+    return openDrawing(createDrawingRecord(content, get(servicesAtom).scheduler.getTimeMs()));
   }
 
   await set(loadDraftsAtom);

@@ -3,7 +3,6 @@ import { screen } from "@testing-library/react-native";
 import { deleteDrawingAtom } from "../../../../../src/atoms/drawingAtoms";
 import {
   drawStroke,
-  listSavedDrawings,
   openNewDrawing,
   openSavedDrawing,
   pressControl,
@@ -13,6 +12,7 @@ import {
 } from "../../../../helpers/editorScreen";
 import { createFrame } from "../../../../helpers/editorState";
 import { consumeErrorLogs } from "../../../../helpers/errorLogs";
+import { listDrawings } from "../../../../helpers/gallery";
 import { performAction, pressRow } from "../../../../helpers/renderApp";
 import type { TestDevice } from "../../../../helpers/TestDevice";
 
@@ -69,7 +69,7 @@ describe("a draft of a saved drawing", () => {
 
     await pressControl("Save drawing");
 
-    expect(listSavedDrawings(device)).toMatchObject([{ frames: [createFrame("3,4 6,6")] }]);
+    expect(listDrawings(device)).toMatchObject([{ frames: [createFrame("3,4 6,6")] }]);
   });
 
   it("is discarded after a confirmation", async () => {
@@ -81,9 +81,14 @@ describe("a draft of a saved drawing", () => {
     expect(readCanvasCells()).toBe("6,6");
   });
 
-  it("is restored as an undo step when that drawing is opened", async () => {
+  it("is restored when that drawing is opened", async () => {
     await pressRow("Sun");
+
     expect(readCanvasCells()).toBe("3,4 6,6");
+  });
+
+  it("is one undo step after that drawing", async () => {
+    await pressRow("Sun");
 
     await pressControl("Undo");
 
@@ -111,13 +116,13 @@ describe("a draft of a saved drawing", () => {
   });
 
   it("can be saved after that drawing is deleted", async () => {
-    const [{ id }] = listSavedDrawings(device);
+    const [{ id }] = listDrawings(device);
     await performAction(() => device.engine.store.set(deleteDrawingAtom, id));
     await pressControl("Continue");
 
     await saveWithName("Sun again");
 
-    expect(listSavedDrawings(device)).toMatchObject([
+    expect(listDrawings(device)).toMatchObject([
       { name: "Sun again", frames: [createFrame("3,4 6,6")], meta: { author: "Ada" } },
     ]);
   });

@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Path } from "react-native-svg";
 
 import { ONION_SKIN_COLOR } from "../../../../../src/features/studio/components/editor/canvasStyle";
+import { createSolidFrame } from "../../../../helpers/drawings";
 import {
   drawStroke,
   fireTouches,
@@ -108,6 +109,14 @@ it("sends the unsaved frames to the matrix", async () => {
     [{ x: 3, y: 4, level: 15 }],
     [],
   ]);
+});
+
+it("warns when a 25x25 drawing is sent to a 13x13 matrix", async () => {
+  await openSavedDrawing({ size: 25, frames: [createSolidFrame(3)] });
+
+  await pressControl("Send to back");
+
+  expect(screen.getByText(/scaled down to 13×13/)).toBeOnTheScreen();
 });
 
 it("hides Send to back in preview mode", async () => {

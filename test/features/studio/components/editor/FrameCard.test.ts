@@ -1,13 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import {
-  listSavedDrawings,
-  openNewDrawing,
-  openSavedDrawing,
-  pressControl,
-} from "../../../../helpers/editorScreen";
+import { openNewDrawing, openSavedDrawing, pressControl } from "../../../../helpers/editorScreen";
 import { createFrame, formatCells } from "../../../../helpers/editorState";
+import { listDrawings } from "../../../../helpers/gallery";
 import { changeValue } from "../../../../helpers/renderApp";
 import type { TestDevice } from "../../../../helpers/TestDevice";
 
@@ -22,7 +18,7 @@ async function openSecondFrame() {
 
 async function saveFrames(device: TestDevice) {
   await pressControl("Save drawing");
-  return listSavedDrawings(device)[0].frames;
+  return listDrawings(device)[0].frames;
 }
 
 it("shows the position, the total duration and the remaining frame count", async () => {
@@ -94,9 +90,14 @@ describe("at 360x640", () => {
   beforeEach(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, width: 360, height: 640 } }));
   afterEach(() => act(() => Dimensions.set({ window: DEFAULT_WINDOW })));
 
-  it("offers duplicating only in the options sheet", async () => {
+  it("omits the duplicate button from the card", async () => {
     await openNewDrawing();
+
     expect(screen.queryByLabelText("Duplicate frame")).toBeNull();
+  });
+
+  it("duplicates a frame from the options sheet", async () => {
+    await openNewDrawing();
 
     await pressControl("Frame options");
     await pressControl("Duplicate frame");

@@ -53,7 +53,32 @@ describe("rename", () => {
     expect(listCardNames()).toEqual(["Sunrise"]);
   });
 
-  it("keeps the typed name on screen after a write error", async () => {
+  it.each([
+    ["only spaces", "  "],
+    ["41 characters", "A".repeat(41)],
+  ])("rejects a name of %s", async (_title, name) => {
+    await openGallery([SUN]);
+    await selectMenuItem("Sun", "Rename");
+
+    await typeText("Name", name);
+    await pressButton("Save");
+
+    expect(screen.getByText("Use 1 to 40 characters")).toBeOnTheScreen();
+  });
+
+  it("retains the card order when the name is unchanged", async () => {
+    await openGallery([
+      createDrawing({ name: "Old", updatedAt: "2026-01-01T00:00:00.000Z" }),
+      createDrawing({ name: "Recent", updatedAt: "2026-02-01T00:00:00.000Z" }),
+    ]);
+    await selectMenuItem("Old", "Rename");
+
+    await pressButton("Save");
+
+    expect(listCardNames()).toEqual(["Recent", "Old"]);
+  });
+
+  it("retains the typed name on screen after a write error", async () => {
     const device = await openGallery([SUN]);
     device.phone.storage.shouldFailWrite = () => true;
     await selectMenuItem("Sun", "Rename");
