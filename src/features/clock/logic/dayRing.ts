@@ -1,9 +1,10 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { lightFormat } from "date-fns/lightFormat";
 
 import { renderStillClip } from "../../../core/matrix/clip";
 import { drawText, measureText } from "../../../core/matrix/font";
 import { FONT_3X5 } from "../../../core/matrix/font3x5";
-import { createRaster, type Raster, setPixel } from "../../../core/matrix/raster";
+import type { Raster } from "../../../core/matrix/raster";
 import { drawSprite, getCenteredOffset, parseSpriteSheet } from "../../../core/matrix/sprite";
 import type { Coordinates } from "../../../models/Coordinates";
 import type { Clip, MatrixSize } from "../../../models/Matrix";
@@ -41,22 +42,24 @@ interface DayRing {
 
 let cachedRing: { cacheKey: string; levels: Uint8Array } | null = null;
 
-function renderRingLevels({ size, timeMs, location }: DayRing): Uint8Array {
-  const raster = createRaster(size);
+/** Times are relative to local noon, because a DST change falls in the night before it. */
+function renderRingLevels({ size, location }: DayRing, noonMs: number): Uint8Array {
+  const levels = new Uint8Array(size * size);
   for (const { x, y, turnFraction } of RIM_LEDS[size]) {
-    const ledTimeMs = getTimeOfDayMs(timeMs, TOP_DAY_FRACTION + turnFraction);
-    setPixel(raster, x, y, isDaylight(ledTimeMs, location) ? DAYLIGHT_LEVEL : NIGHT_LEVEL);
+    const ledTimeMs = noonMs + turnFraction * millisecondsInDay;
+    levels[y * size + x] = isDaylight(ledTimeMs, location) ? DAYLIGHT_LEVEL : NIGHT_LEVEL;
   }
-  return raster.levels;
+  return levels;
 }
 
-/** One solar position per LED exceeds the frame budget, so the ring is cached for the local day. */
+/** A solar position per LED is most of a frame's cost, so the ring is cached for the local day. */
 function getRingLevels(ring: DayRing): Uint8Array {
   const { size, timeMs, location } = ring;
-  const dayStartMs = getTimeOfDayMs(timeMs, 0);
-  const dayEndMs = getTimeOfDayMs(timeMs, 1);
-  const cacheKey = [size, location.lat, location.lon, dayStartMs, dayEndMs].join();
-  if (cachedRing?.cacheKey !== cacheKey) cachedRing = { cacheKey, levels: renderRingLevels(ring) };
+  const noonMs = getTimeOfDayMs(timeMs, TOP_DAY_FRACTION);
+  const cacheKey = [size, location.lat, location.lon, noonMs].join();
+  if (cachedRing?.cacheKey !== cacheKey) {
+    cachedRing = { cacheKey, levels: renderRingLevels(ring, noonMs) };
+  }
   return cachedRing.levels;
 }
 
