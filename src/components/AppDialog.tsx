@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Dialog, Portal } from "react-native-paper";
+import { Dialog } from "react-native-paper";
 
 import { spacing } from "../theme/spacing";
+import { ScreenPortal } from "./ScreenPortal";
 
 interface AppDialogProps {
   title: string;
@@ -15,7 +16,7 @@ interface AppDialogProps {
 /** A dialog that is open while it is mounted. Its content renders outside the navigator. */
 export function AppDialog({ title, children, actions, onDismiss }: AppDialogProps) {
   return (
-    <Portal>
+    <ScreenPortal>
       <Dialog visible style={styles.dialog} onDismiss={onDismiss}>
         <Dialog.Title numberOfLines={3} style={styles.title}>
           {title}
@@ -25,7 +26,7 @@ export function AppDialog({ title, children, actions, onDismiss }: AppDialogProp
         </ScrollView>
         <View style={styles.actions}>{actions}</View>
       </Dialog>
-    </Portal>
+    </ScreenPortal>
   );
 }
 

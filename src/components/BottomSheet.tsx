@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Modal, Portal, Text, useTheme } from "react-native-paper";
+import { Modal, Text, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, spacing } from "../theme/spacing";
 import { IconAction } from "./IconAction";
+import { ScreenPortal } from "./ScreenPortal";
 
 interface BottomSheetProps {
   title: string;
@@ -20,7 +21,7 @@ export function BottomSheet({ title, children, onDismiss }: BottomSheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Portal>
+    <ScreenPortal>
       <Modal
         visible
         style={styles.wrapper}
@@ -38,7 +39,7 @@ export function BottomSheet({ title, children, onDismiss }: BottomSheetProps) {
         </View>
         {children}
       </Modal>
-    </Portal>
+    </ScreenPortal>
   );
 }
 
