@@ -11,11 +11,16 @@ const MAX_RELATIVE_FREQUENCY = 4;
 /** Added to every luma, so that greys that are far apart stay far apart. */
 const BASE_FREQUENCY = 0.5;
 
-/** Tones this close to 0 or 1 are usually a background, and do not count as midtones. */
-const MIDTONE_MARGIN = 0.05;
+/** Tones this close to 0 or 1 are usually a background, which each correction ignores. */
+const EQUALIZATION_MARGIN = 0.15;
+const GAMMA_MARGIN = 0.05;
 
 /** The largest correction under which four evenly spaced greys still map to the four shades. */
 const MAX_GAMMA = 1.35;
+
+function isMidtone(tone: number, margin: number): boolean {
+  return tone >= margin && tone <= 1 - margin;
+}
 
 /** Counts the opaque LEDs of each luma. */
 function computeHistogram(frames: GrayFrame[]): number[] {
@@ -31,10 +36,16 @@ function computeHistogram(frames: GrayFrame[]): number[] {
 /** Contrast-limited histogram equalisation: maps the indices of `counts` to ascending tones, 0-1. */
 function equalizeHistogram(counts: number[]): number[] {
   const meanCount = Math.max(counts.reduce((total, count) => total + count) / counts.length, 1);
+  const weights = counts.map((count, index) =>
+    isMidtone(index / counts.length, EQUALIZATION_MARGIN)
+      ? BASE_FREQUENCY + Math.min(count / meanCount, MAX_RELATIVE_FREQUENCY)
+      : BASE_FREQUENCY,
+  );
   const cumulativeWeights = [0];
   for (let index = 1; index < counts.length; index++) {
-    const weight = BASE_FREQUENCY + Math.min(counts[index] / meanCount, MAX_RELATIVE_FREQUENCY);
-    cumulativeWeights.push(cumulativeWeights[index - 1] + weight);
+    cumulativeWeights.push(
+      cumulativeWeights[index - 1] + (weights[index - 1] + weights[index]) / 2,
+    );
   }
   return cumulativeWeights.map((weight) => weight / cumulativeWeights[counts.length - 1]);
 }
@@ -44,7 +55,7 @@ function computeGamma(tones: number[], counts: number[]): number {
   let toneSum = 0;
   let midtoneCount = 0;
   tones.forEach((tone, luma) => {
-    if (tone < MIDTONE_MARGIN || tone > 1 - MIDTONE_MARGIN) return;
+    if (!isMidtone(tone, GAMMA_MARGIN)) return;
     toneSum += tone * counts[luma];
     midtoneCount += counts[luma];
   });

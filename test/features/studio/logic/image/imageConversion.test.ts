@@ -61,6 +61,12 @@ it("separates the close midtones of a picture that also has black and white", ()
   expect(convertMiddleRow(image)).toBe(".311111222222");
 });
 
+it("leaves an uneven dark background off", () => {
+  const image = createGrayImage(13, 13, (x, y) => (x === 6 ? 255 : 10 + x + y));
+
+  expect(convertMiddleRow(image)).toBe("......3......");
+});
+
 it("uses one exposure for every frame of an animation", () => {
   const images = [85, 255].map((gray) => createColumnImage((x) => (x === 6 ? gray : 0)));
 
