@@ -43,7 +43,7 @@ export function DrawingNameDialog({
         autoFocus
         selectTextOnFocus
         label={t("common.drawingName.label")}
-        defaultValue={initialName}
+        defaultValue={text}
         errorText={
           name === undefined
             ? t("common.drawingName.invalid", { maxLength: MAX_DRAWING_NAME_LENGTH })

@@ -1,9 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import type { FakePhone } from "../../../../dev/fakes/createFakePhone";
+import { createDrawing } from "../../../helpers/drawings";
 import { consumeErrorLogs } from "../../../helpers/errorLogs";
 import { formatRows } from "../../../helpers/frames";
-import { importFile, listCardNames, listDrawings, openGallery } from "../../../helpers/gallery";
+import {
+  importFile,
+  listCardNames,
+  listDrawings,
+  openGallery,
+  selectMenuItem,
+} from "../../../helpers/gallery";
 import { createGif, createGrayImage, createRingGif } from "../../../helpers/importFiles";
 import {
   advanceAppTime,
@@ -12,6 +19,7 @@ import {
   pressButton,
   pressByRole,
   renderApp,
+  typeText,
 } from "../../../helpers/renderApp";
 
 /** Two black columns, two white ones, then light grey. */
@@ -148,4 +156,24 @@ it("returns to an editor with unsaved changes after a photo from another app", a
   await saveConversion();
 
   expect(screen.getByText("Frame 2 of 2")).toBeOnTheScreen();
+});
+
+it("hides an open sheet while a photo from another app is converted", async () => {
+  const { phone } = await openGallery([createDrawing()]);
+  await pressButton("Options for Sun");
+
+  await performAction(() => phone.files.receiveFile(createPhotoFile(phone)));
+
+  expect(screen.queryByText("Drawing options")).toBeNull();
+});
+
+it("retains the text of an open dialog after a photo from another app", async () => {
+  const { phone } = await openGallery([createDrawing()]);
+  await selectMenuItem("Sun", "Rename");
+  await typeText("Name", "Sunrise");
+
+  await performAction(() => phone.files.receiveFile(createPhotoFile(phone)));
+  await saveConversion();
+
+  expect(screen.getByDisplayValue("Sunrise")).toBeOnTheScreen();
 });

@@ -38,6 +38,7 @@ export function TextDialog() {
         autoCapitalize="characters"
         autoCorrect={false}
         label={t("editor.text.label")}
+        defaultValue={input}
         helperText={t("editor.text.hint")}
         errorText={getErrorText()}
         onChangeText={setInput}
