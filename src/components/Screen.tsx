@@ -1,7 +1,10 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { openModalCountAtom } from "../atoms/modalAtoms";
 
 interface ScreenProps {
   children: ReactNode;
@@ -13,8 +16,12 @@ interface ScreenProps {
 export function Screen({ children, hasBottomInset = true }: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isCovered = useAtomValue(openModalCountAtom) > 0;
   return (
     <View
+      // Paper's modals confine a screen reader only on iOS.
+      importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
+      collapsable={false}
       style={[
         styles.screen,
         { backgroundColor: colors.background, paddingTop: insets.top },

@@ -1,6 +1,8 @@
-import { type ReactNode, useContext } from "react";
+import { useSetAtom } from "jotai";
+import { type ReactNode, useContext, useEffect } from "react";
 import { Portal } from "react-native-paper";
 
+import { openModalCountAtom } from "../atoms/modalAtoms";
 import { ScreenFocusContext } from "../hooks/useIsScreenActive";
 
 /**
@@ -9,5 +11,14 @@ import { ScreenFocusContext } from "../hooks/useIsScreenActive";
  */
 export function ScreenPortal({ children }: { children: ReactNode }) {
   const isScreenFocused = useContext(ScreenFocusContext);
+  const setOpenModalCount = useSetAtom(openModalCountAtom);
+
+  useEffect(() => {
+    if (!isScreenFocused) return undefined;
+
+    setOpenModalCount((count) => count + 1);
+    return () => setOpenModalCount((count) => count - 1);
+  }, [isScreenFocused, setOpenModalCount]);
+
   return isScreenFocused ? <Portal>{children}</Portal> : null;
 }
