@@ -37,6 +37,9 @@ export function AppSnackbar() {
         action={action}
         duration={message ? MESSAGE_DURATION_MS : Infinity}
         elevation={0}
+        icon="close"
+        iconAccessibilityLabel={t("common.hideMessage")}
+        onIconPress={message ? () => setMessage(null) : undefined}
         style={styles.snackbar}
         wrapperStyle={styles.wrapper}
         onDismiss={() => setMessage((current) => (current === message ? null : current))}

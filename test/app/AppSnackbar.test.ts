@@ -53,3 +53,12 @@ it("does not repeat a result message when the app is reopened", async () => {
 
   expect(screen.queryByText("Saved")).toBeNull();
 });
+
+it("hides a result message on request", async () => {
+  const device = await renderApp();
+  await performAction(() => device.engine.store.set(showSnackbarAtom, "Saved"));
+
+  await pressButton("Hide message");
+
+  expect(screen.queryByText("Saved")).toBeNull();
+});
