@@ -81,4 +81,5 @@ module.exports = [
       ],
     },
   },
+  { files: ["src/features/studio/logic/gif/**"], rules: { "no-bitwise": "off" } },
 ];

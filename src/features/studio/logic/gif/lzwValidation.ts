@@ -29,26 +29,26 @@ export function hasValidLzwData(bytes: Uint8Array, frame: GifFrameInfo): boolean
   const sequenceLengths = new Uint16Array(MAX_CODE_COUNT).fill(1, 0, clearCode);
   let offset = 0;
   let unreadBits = 0;
-  // Each range is 2 to the power of a bit count.
-  let unreadRange = 1;
-  let codeRange = 2 * clearCode;
+  let unreadBitCount = 0;
+  let codeBitCount = literalBitCount + 1;
   let nextCode = endCode + 1;
   let previousLength = 0;
   let remainingPixelCount = frame.width * frame.height;
 
   while (remainingPixelCount > 0) {
     // Codes are packed least significant bit first.
-    while (unreadRange < codeRange) {
+    while (unreadBitCount < codeBitCount) {
       if (offset === byteCount) return false;
-      unreadBits += data[offset++] * unreadRange;
-      unreadRange *= 256;
+      unreadBits |= data[offset++] << unreadBitCount;
+      unreadBitCount += 8;
     }
-    const code = unreadBits % codeRange;
-    unreadBits = (unreadBits - code) / codeRange;
-    unreadRange /= codeRange;
+    const codeRange = 1 << codeBitCount;
+    const code = unreadBits & (codeRange - 1);
+    unreadBits >>= codeBitCount;
+    unreadBitCount -= codeBitCount;
 
     if (code === clearCode) {
-      codeRange = 2 * clearCode;
+      codeBitCount = literalBitCount + 1;
       nextCode = endCode + 1;
       previousLength = 0;
       continue;
@@ -56,7 +56,7 @@ export function hasValidLzwData(bytes: Uint8Array, frame: GifFrameInfo): boolean
     // Each code after the first defines a new one: the previous sequence plus one pixel.
     if (previousLength > 0 && nextCode < MAX_CODE_COUNT) {
       sequenceLengths[nextCode++] = previousLength + 1;
-      if (nextCode >= codeRange && codeRange < MAX_CODE_COUNT) codeRange *= 2;
+      if (nextCode >= codeRange && codeRange < MAX_CODE_COUNT) codeBitCount++;
     }
     if (code === endCode || code >= nextCode) return false;
 
