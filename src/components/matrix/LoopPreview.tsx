@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useDerivedValue } from "react-native-reanimated";
 
 import { createLoopClip } from "../../core/matrix/clip";
@@ -23,10 +23,10 @@ function AnimatedLoop({ frames, ...discProps }: LoopPreviewProps) {
 }
 
 /** Loops fixed frames, from the first. */
-export function LoopPreview({ frames, ...discProps }: LoopPreviewProps) {
-  return frames.length === 1 ? (
+export const LoopPreview = memo(({ frames, ...discProps }: LoopPreviewProps) =>
+  frames.length === 1 ? (
     <MatrixStill levels={frames[0].levels} {...discProps} />
   ) : (
     <AnimatedLoop frames={frames} {...discProps} />
-  );
-}
+  ),
+);

@@ -42,14 +42,23 @@ export function renderBuiltInAnimation(id: BuiltInAnimationId, size: MatrixSize)
   return RENDERERS[id](size);
 }
 
+const framesCache: Record<string, readonly MatrixFrame[] | undefined> = {};
+
+/** Returns the same array on every call, so a preview neither encodes nor restarts it again. */
+function getBuiltInFrames(id: BuiltInAnimationId, size: MatrixSize): readonly MatrixFrame[] {
+  const cacheKey = `${id}/${size}`;
+  framesCache[cacheKey] ??= renderBuiltInAnimation(id, size);
+  return framesCache[cacheKey];
+}
+
 /** Renders a built-in animation or a drawing. Returns null when `animationId` is neither. */
 export function renderAnimation(
   animationId: string | null,
   drawings: ReadonlyMap<string, StoredDrawing>,
   size: MatrixSize,
-): MatrixFrame[] | null {
+): readonly MatrixFrame[] | null {
   if (animationId === null) return null;
-  if (isBuiltInAnimationId(animationId)) return renderBuiltInAnimation(animationId, size);
+  if (isBuiltInAnimationId(animationId)) return getBuiltInFrames(animationId, size);
 
   const drawing = drawings.get(animationId);
   return drawing ? renderDrawingFrames(drawing, size) : null;
