@@ -6,6 +6,4 @@ module.exports = {
     // The worklets plugin must be last.
     "react-native-worklets/plugin",
   ],
-  // Bundles only the Paper components that are imported.
-  env: { production: { plugins: ["react-native-paper/babel"] } },
 };

@@ -24,6 +24,7 @@ function buildBundle(): void {
     "--platform=android",
     "--dev=false",
     "--minify=false",
+    "--reset-cache",
     "--entry-file=index.js",
     `--bundle-output=${BUNDLE_PATH}`,
     `--sourcemap-output=${SOURCE_MAP_PATH}`,
@@ -33,7 +34,7 @@ function buildBundle(): void {
 
 function compileBytecode(): void {
   const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILERS[process.platform]}`;
-  execFileSync(compilerPath, ["-O", "-w", "-emit-binary", "-out", BYTECODE_PATH, BUNDLE_PATH], {
+  execFileSync(compilerPath, ["-O", "-w", "-output-source-map", "-emit-binary", "-out", BYTECODE_PATH, BUNDLE_PATH], {
     stdio: "inherit",
   });
 }
