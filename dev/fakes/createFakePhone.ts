@@ -1,26 +1,24 @@
 import type { DeviceServices } from "../../src/core/platform/types/services";
 import type { PhoneModel } from "../../src/models/DeviceProfile";
 import { Emitter } from "./Emitter";
+import { FakeAppVisibility } from "./FakeAppVisibility";
 import { FakeAudio } from "./FakeAudio";
 import { FakeBluetooth } from "./FakeBluetooth";
 import { FakeCalls } from "./FakeCalls";
 import { FakeContacts } from "./FakeContacts";
 import { FakeEventQueue } from "./FakeEventQueue";
 import { FakeFiles, FakeImageDecoder } from "./FakeFiles";
+import { FakeLocation } from "./FakeLocation";
+import { FakeLockScreen } from "./FakeLockScreen";
 import { FakeMatrix } from "./FakeMatrix";
 import { FakePermissions } from "./FakePermissions";
 import { FakePower } from "./FakePower";
 import { FakeScheduler } from "./FakeScheduler";
 import { FakeSensors } from "./FakeSensors";
 import { FakeStorage } from "./FakeStorage";
+import { FakeSystemInfo } from "./FakeSystemInfo";
 import { FakeToyHost } from "./FakeToyHost";
-import {
-  FakeAppVisibility,
-  FakeLocation,
-  FakeLockScreen,
-  FakeSystemInfo,
-  FakeVibrator,
-} from "./smallFakes";
+import { FakeVibrator } from "./FakeVibrator";
 import type { SystemScreens } from "./SystemScreens";
 
 /** A fake for every service, each with the controls that simulate the phone's side of it. */
