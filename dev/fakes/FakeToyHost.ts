@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import { getNextItem } from "../../src/core/math";
 import type { ToyHost, ToyHostEvent, ToyPickerKind } from "../../src/core/platform/types/matrix";
 import type { Scheduler } from "../../src/core/platform/types/system";
@@ -5,8 +7,6 @@ import { type ToyId, toyIdSchema } from "../../src/models/ToyConfig";
 import { Emitter } from "./Emitter";
 import type { FakeEventQueue } from "./FakeEventQueue";
 import type { SystemScreens } from "./SystemScreens";
-
-const MINUTE_MS = 60_000;
 
 /** Plays the system's part: it binds toys, owns the short press and sends the minute tick. */
 export class FakeToyHost extends Emitter<ToyHostEvent> implements ToyHost {
@@ -81,7 +81,7 @@ export class FakeToyHost extends Emitter<ToyHostEvent> implements ToyHost {
   /** Sends an always-on tick now, and then on each wall-clock minute. */
   sendTick(): void {
     clearTimeout(this.tickTimeoutId);
-    const delayMs = MINUTE_MS - (this.scheduler.getTimeMs() % MINUTE_MS);
+    const delayMs = millisecondsInMinute - (this.scheduler.getTimeMs() % millisecondsInMinute);
     this.tickTimeoutId = setTimeout(() => this.sendTick(), delayMs);
     this.sendEvent("alwaysOnTick");
   }

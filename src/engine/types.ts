@@ -41,7 +41,7 @@ interface Presence {
   isVisible: boolean;
   /** The toy's own screen has the focus. */
   isScreenOpen: boolean;
-  /** True while bound live, while the screen is open, and for about 1 s per always-on tick. */
+  /** True while bound live, while the screen is open, and in an always-on sampling window. */
   canReadSensors: boolean;
 }
 
